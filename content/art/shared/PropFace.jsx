@@ -42,7 +42,7 @@ const EXPRESSIONS = {
  * The face of an object, 76 units wide, with its origin between the eyes. `expression` is a key of
  * EXPRESSIONS; without it nothing is drawn.
  */
-export function PropFace({ expression, cheekColor = '#FF7FA8', ...transform }) {
+export function PropFace({ expression, cheekColor = '#FF8FB1', ...transform }) {
   if (!expression) {
     return null;
   }
@@ -50,7 +50,7 @@ export function PropFace({ expression, cheekColor = '#FF7FA8', ...transform }) {
   return (
     <Transform {...transform}>
       <Symmetric>
-        <ellipse cx="30" cy="12" rx="8" ry="5.2" fill={cheekColor} opacity="0.75" />
+        <ellipse cx="30" cy="12" rx="8" ry="5.2" fill={cheekColor} opacity="0.9" />
       </Symmetric>
       <Transform x={-19}>{eye}</Transform>
       <Transform x={19}>{rightEye}</Transform>
