@@ -1,0 +1,1 @@
+"""Renders Brushwood's audio from text and scores."""

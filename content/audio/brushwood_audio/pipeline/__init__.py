@@ -1,0 +1,1 @@
+"""Source loading, job scheduling, caching and catalog output."""
