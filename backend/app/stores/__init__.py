@@ -1,0 +1,1 @@
+"""Verifiers that convert store data into transaction snapshots."""

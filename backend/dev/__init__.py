@@ -1,0 +1,1 @@
+"""Development entry point and store fakes. Production imports nothing from here."""
