@@ -1,0 +1,24 @@
+import { PropFace } from '../shared/PropFace.jsx';
+import { ShadedOval } from '../shared/ShadedOval.jsx';
+import { StrokedPath } from '../shared/StrokedPath.jsx';
+import { Transform } from '../shared/Transform.jsx';
+
+const CONTINENTS = [
+  'M-98-46Q-70-92-24-88Q-6-74-26-62Q-18-44-42-38Q-62-36-60-20Q-52-6-66-6Q-90-14-98-46Z',
+  'M-78 12Q-58 4-50 26Q-22 36-34 58Q-46 70-44 90Q-66 80-64 54Q-86 40-78 12Z',
+  'M20-84Q60-100 100-40Q104-6 84-14Q72-36 54-30Q28-30 34-50Q6-58 20-84Z',
+  'M62 10Q86-4 100 16Q92 60 56 80Q36 76 46 54Q52 44 50 32Q50 16 62 10Z',
+].join('');
+
+/** Planet Earth, radius 100, centered on the origin. */
+export function Globe({ expression, ...transform }) {
+  return (
+    <Transform {...transform}>
+      <ShadedOval rx={100} fill="#4DB9F7" shadeOpacity={0.18}>
+        <path d={CONTINENTS} fill="#6FDB72" />
+        <StrokedPath d="M-14 72H20M2 82H28M-8-46H16" color="#FFFFFF" width={8} opacity={0.8} />
+      </ShadedOval>
+      <PropFace expression={expression} y={4} scale={1.25} />
+    </Transform>
+  );
+}
