@@ -10,15 +10,15 @@ import { Transform } from '../shared/Transform.jsx';
 export function ChunkyToothbrush({ color = COLORS.mint, expression, ...transform }) {
   return (
     <Transform {...transform}>
-      <ShadedBox x={26} y={-200} width={44} height={64} radius={8} fill={COLORS.ice}>
-        <StrokedPath d="M-20-16H24M-20 0H24M-20 16H24" color={COLORS.sky} />
+      <ShadedBox x={26} y={-200} width={44} height={64} radius={8} fill="#C7E8FF">
+        <StrokedPath d="M-20-16H24M-20 0H24M-20 16H24" color="#6CC6FA" />
       </ShadedBox>
       <ShadedPath
-        d="M46-172C46-160 74-160 72-184Q82-198 74-212Q84-232 68-248Q66-236 54-234Q46-232 46-222Z"
+        d="M47-190C47-176 74-178 73-200Q73-212 79-220Q70-222 62-218Q47-220 47-208Z"
         fill={COLORS.pink}
         lightOffset={[-4, -4]}
       >
-        <Gloss d="M58-170Q54-186 61-198Q56-214 68-230" width={5} opacity={0.9} />
+        <Gloss d="M58-190Q57-204 66-211" width={5} opacity={0.9} />
       </ShadedPath>
       <ShadedPath
         d="M-15-226Q-15-242 0-242Q15-242 15-226V-172Q10-160 10-148C10-124 31-116 31-76C31-30 24 0 0 0C-24 0-31-30-31-76C-31-116-12-124-12-148Z"

@@ -9,7 +9,7 @@ import { Symmetric } from '../shared/Symmetric.jsx';
 import { Transform } from '../shared/Transform.jsx';
 import { KnitHat } from './KnitHat.jsx';
 
-const SNOW_COLOR = '#E6F4FF';
+const SNOW_COLOR = '#DCEFFF';
 
 /** 200 units wide and 240 tall. */
 export function Snowman({ expression = 'happy', hasScarf = true, ...transform }) {
@@ -32,7 +32,7 @@ export function Snowman({ expression = 'happy', hasScarf = true, ...transform })
       <KnitHat x={-6} y={-160} rotation={-10} />
       <PropFace expression={expression} y={-136} scale={1.1} />
       <path
-        d="M0-139L17-131L0-129Q-6-134 0-139Z"
+        d="M-1-136L15-127L-2-128Q-6-132-1-136Z"
         fill={COLORS.orange}
         stroke={COLORS.orange}
         strokeWidth="2"
