@@ -4,11 +4,22 @@ import argparse
 import sys
 from collections.abc import Callable, Sequence
 
+from brushwood_audio.clips.facts import build_facts
+from brushwood_audio.clips.jokes import build_jokes
+from brushwood_audio.clips.prompts import build_prompts
+from brushwood_audio.effects.builder import build_effects
 from brushwood_audio.errors import BuildError, raise_violations
 from brushwood_audio.pipeline.request import BuildRequest
+from brushwood_audio.stories.builder import build_stories
 
 # Maps a directory of mobile/assets/audio to its builder, which returns the keys that it selected.
-BUILDERS: dict[str, Callable[[BuildRequest], list[str]]] = {}
+BUILDERS: dict[str, Callable[[BuildRequest], list[str]]] = {
+    "effects": build_effects,
+    "prompts": build_prompts,
+    "facts": build_facts,
+    "jokes": build_jokes,
+    "stories": build_stories,
+}
 
 
 def parse_arguments(arguments: Sequence[str]) -> BuildRequest:

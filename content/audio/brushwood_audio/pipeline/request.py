@@ -27,6 +27,9 @@ class BuildRequest:
             prefix.startswith(directory_prefix) for prefix in self.key_prefixes
         )
 
+    def select_sources(self, sources: Mapping[str, Source]) -> dict[str, Source]:
+        return {key: source for key, source in sources.items() if self.includes_key(key)}
+
     def run_jobs(
         self, run_job: Callable[[str, Source], Result], sources: Mapping[str, Source]
     ) -> list[Result]:

@@ -1,0 +1,1 @@
+"""Single-utterance clips: prompts, facts and jokes."""

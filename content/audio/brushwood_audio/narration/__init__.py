@@ -1,0 +1,1 @@
+"""The speaking voice: character voices, pace and intonation."""

@@ -1,0 +1,1 @@
+"""Story variants and bedtime page clips."""
