@@ -83,5 +83,5 @@ pages:
       - text: Hazel forgot to let go.
       - text: “Help, please! That’s getting easier.”
         speaker: hedgehog
-      - text: “Come on down. We’ve got you.”
+      - text: “Don’t worry. We’ve got you.”
         speaker: deer

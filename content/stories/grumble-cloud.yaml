@@ -50,7 +50,7 @@ pages:
         minDurationSec: 75
       - text: They sat and listened to the rain.
         minDurationSec: 105
-      - text: “I might be mad.”
+      - text: “I think I might be mad.”
         speaker: bear
       - text: “I worked so hard on that castle.”
         speaker: bear
@@ -65,12 +65,12 @@ pages:
         minDurationSec: 120
   - picture: Under a clear sky, far from the water, Bruno the bear and Ripple the otter finish a new sandcastle. The little crab cheers from the top.
     sentences:
-      - text: “I’m sorry about the thunder, little crab.”
-        speaker: bear
-        minDurationSec: 75
       - text: Bruno built a new castle, just for the crab.
       - text: This one was a long way from the ocean.
         minDurationSec: 120
+      - text: “I’m sorry about the thunder, little crab.”
+        speaker: bear
+        minDurationSec: 75
   - picture: Close up, the little crab scowls beside one fallen tower, with a very tiny gray cloud over its head. Bruno the bear smiles gently and holds the umbrella over it.
     sentences:
       - text: One tower fell. The crab got a tiny cloud.

@@ -68,7 +68,7 @@ pages:
       - text: Clover waved. One monster waved back.
       - text: “Look, those are our shadows!”
         speaker: rabbit
-      - text: “That is me? But I am enormous!”
+      - text: “I had no idea I was so tall!”
         speaker: mouse
         minDurationSec: 75
       - text: Milo made his monster do a little dance.
@@ -76,8 +76,8 @@ pages:
   - picture: Clover the rabbit hangs her lantern by the round door of her cozy stump house while Milo the mouse yawns. Their two shadows rest side by side on its wall.
     sentences:
       - text: So all four walked home.
-      - text: The fireflies showed them the way.
+      - text: Fireflies led the way to her stump house.
         minDurationSec: 120
-      - text: At the old stump house, everybody yawned.
+      - text: Two of them were too tall to come in.
         minDurationSec: 90
       - text: Clover left a light on, for the monsters.

@@ -50,7 +50,8 @@ pages:
       - text: “Maybe I will be a rock instead.”
         speaker: frog
         minDurationSec: 75
-      - text: He sat with his feet in the water.
+      - text: “Nobody expects a rock to jump.”
+        speaker: frog
         minDurationSec: 105
       - text: Pip almost quit, until a goldfish tickled his toes.
       - text: “Hey, I can kick!”

@@ -18,7 +18,7 @@ pages:
     sentences:
       - text: Two chilly friends came through the snow.
         effect: wind
-      - text: They asked to share. He answered no.
+      - text: They asked to share, but he said no.
       - text: “Oh, pretty please, before we freeze?”
         speaker: cat
         minDurationSec: 120
@@ -76,7 +76,7 @@ pages:
         minDurationSec: 90
   - picture: At sunset on the hilltop, Pebble the penguin, Willow the cat and Dottie the duck snuggle on the red sled in one long scarf. The snowman smiles nearby, with no scarf at all.
     sentences:
-      - text: Then up the hill, together still.
+      - text: They climbed the hill, together still.
         minDurationSec: 105
       - text: The sun sank low across the snow.
         minDurationSec: 120

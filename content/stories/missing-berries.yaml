@@ -77,8 +77,8 @@ pages:
     sentences:
       - text: They picked more berries, and the pie turned everyone blue.
         effect: twinkle
-      - text: “The last slice is missing! It was me.”
+      - text: “Who took the last piece? I did!”
         speaker: panda
         minDurationSec: 105
-      - text: It was their shortest mystery ever.
+      - text: And that was the shortest mystery ever.
         minDurationSec: 120

@@ -16,14 +16,14 @@ pages:
         minDurationSec: 120
   - picture: Juniper the fox holds the kite string and gasps. High above her, a sail of the windmill pokes right through the yellow kite.
     sentences:
-      - text: But the wind was so very perfect.
+      - text: But it was such a perfect wind.
         minDurationSec: 90
         effect: wind
       - text: Juniper flew it.
         effect: whoosh
       - text: It was wonderful for about six seconds.
         minDurationSec: 75
-      - text: The windmill tore a hole right through the middle.
+      - text: Then the windmill tore a hole right through it.
         effect: bump
   - picture: Juniper the fox holds up the torn kite and grins nervously through the big hole in its middle. Willow the cat stares in shock.
     sentences:
@@ -46,9 +46,9 @@ pages:
   - picture: Close up, Juniper the fox sits sadly hugging her colorful checked blanket, face to face with one red tulip.
     sentences:
       - text: Juniper hugged her favorite blanket. It did not help.
-      - text: She could still feel the word in there.
+      - text: The stuck word felt as big as a melon.
         minDurationSec: 120
-      - text: She practiced saying it to a flower.
+      - text: She tried saying the word to a flower.
         minDurationSec: 75
       - text: The flower took it very well.
         minDurationSec: 90

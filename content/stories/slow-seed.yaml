@@ -63,7 +63,7 @@ pages:
       - text: The sun set. Still no flower.
       - text: All the roses had gone to sleep.
         minDurationSec: 120
-      - text: “Even I think this is slow.”
+      - text: “This is slow, and I am a turtle.”
         speaker: turtle
         minDurationSec: 75
       - text: “Take your time. I’ll stay.”

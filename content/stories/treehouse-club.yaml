@@ -10,7 +10,7 @@ pages:
       - text: Maple the squirrel started a club in her tree house.
       - text: It had a flag and a secret knock.
         minDurationSec: 120
-      - text: “This club is for everyone!”
+      - text: “Welcome to the Everyone Club!”
         speaker: squirrel
       - text: So far, everyone was very small.
         minDurationSec: 90
@@ -53,12 +53,12 @@ pages:
         minDurationSec: 105
   - picture: Close up on the treehouse porch, Maple the squirrel leans on the rail with Milo the mouse and Hazel the hedgehog. They gaze sadly at Mabel the elephant, alone far below.
     sentences:
-      - text: Maple looked down for a long, long time.
-      - text: Somehow, nobody felt like eating a cookie.
+      - text: Up in the tree, nobody wanted a cookie.
         minDurationSec: 120
       - text: “Are we the Almost Everyone Club now?”
         speaker: hedgehog
         minDurationSec: 90
+      - text: Maple looked down for a long, long time.
       - text: “She’s not too big. Our club is too small!”
         speaker: squirrel
   - picture: On the ground, Maple the squirrel, Milo the mouse and Hazel the hedgehog look up hopefully and offer their flag. Mabel the elephant bends toward them, beginning to smile.
