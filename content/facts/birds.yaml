@@ -35,6 +35,6 @@
 - id: birds-18
   text: Pigeons can find their way home from hundreds of miles away. They once delivered mail!
 - id: birds-19
-  text: Ducks make their own raincoats by combing oil through their feathers with their bills.
+  text: Ducks take care of their feathery raincoats by combing oil through them with their bills.
 - id: birds-20
   text: Bald eagles add sticks to their nests every year. Some nests get as heavy as a small car!

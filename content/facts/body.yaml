@@ -1,5 +1,5 @@
 - id: body-01
-  text: You were born with about three hundred bones. Many join together, so grown-ups have only two hundred six.
+  text: You were born with more bones than a grown-up has! Many of them join together as you grow.
 - id: body-02
   text: Your heart is about the size of your fist, and it beats over one hundred thousand times a day.
 - id: body-03
@@ -11,7 +11,7 @@
 - id: body-06
   text: More than half of your body is water. Even your bones have water in them!
 - id: body-07
-  text: Your food travels through a coiled tube in your belly that is longer than two beds.
+  text: Your food travels through a coiled tube in your belly that is much longer than your bed.
 - id: body-08
   text: You blink thousands of times a day. Your eyelids wash your eyes like little windshield wipers.
 - id: body-09
@@ -33,7 +33,7 @@
 - id: body-17
   text: Goose bumps pop up when teeny muscles in your skin pull your hairs up straight.
 - id: body-18
-  text: While you sleep, your brain practices the new things you learned that day.
+  text: While you sleep, your brain is busy saving the new things you learned that day.
 - id: body-19
   text: The picture inside your eye is upside down, but your brain sees the world right side up.
 - id: body-20

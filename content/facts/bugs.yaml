@@ -11,7 +11,7 @@
 - id: bugs-06
   text: Fireflies send messages by blinking their lights. Different kinds have their own secret codes.
 - id: bugs-07
-  text: Monarch butterflies weigh less than a paper clip, yet some fly two thousand miles to Mexico for winter.
+  text: A monarch butterfly is as light as a paper clip, yet some fly two thousand miles to Mexico for winter.
 - id: bugs-08
   text: Some dung beetles steer by the starry Milky Way as they roll their balls of poop.
 - id: bugs-09
@@ -19,7 +19,7 @@
 - id: bugs-10
   text: Baby spiders can fly without wings. They let out silk threads and float away like kites.
 - id: bugs-11
-  text: Some stick insects look just like twigs and grow longer than your arm.
+  text: Stick insects look just like twigs. With their legs stretched out, the biggest are as long as a grown-up’s arm!
 - id: bugs-12
   text: One kind of millipede can have more than a thousand legs. Imagine tying all those shoes!
 - id: bugs-13

@@ -7,7 +7,7 @@
 - id: dinosaurs-04
   text: The real Velociraptor had feathers and stood about as tall as a big turkey.
 - id: dinosaurs-05
-  text: Argentinosaurus weighed as much as ten elephants, and it grew that big by eating plants.
+  text: Argentinosaurus may have weighed as much as ten elephants, and it grew that big by eating plants.
 - id: dinosaurs-06
   text: Brachiosaurus was so tall that it could have peeked over the roof of a two-story house.
 - id: dinosaurs-07
@@ -17,7 +17,7 @@
 - id: dinosaurs-09
   text: The head of a Triceratops, with its great bony frill, could be longer than your bed.
 - id: dinosaurs-10
-  text: Ankylosaurus wore a suit of bony armor. It even had armor on its eyelids!
+  text: Some dinosaurs wore a suit of bony armor. A few even had armor on their eyelids!
 - id: dinosaurs-11
   text: Dinosaur fossils have been found on every continent, even icy Antarctica.
 - id: dinosaurs-12

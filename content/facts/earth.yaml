@@ -1,5 +1,5 @@
 - id: earth-01
-  text: You are riding through space right now! Earth zooms about eighteen miles around the Sun every second.
+  text: You are riding through space right now! Earth zooms about eighteen miles every second on its trip around the Sun.
 - id: earth-02
   text: The continents are slowly moving, about as fast as your fingernails grow.
 - id: earth-03

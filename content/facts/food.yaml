@@ -37,4 +37,4 @@
 - id: food-19
   text: Real vanilla flavor comes from the seed pod of a climbing flower called an orchid.
 - id: food-20
-  text: A bunch of bananas is called a hand, and each banana is called a finger.
+  text: Bananas grow in rows called hands, and each banana is called a finger.

@@ -3,7 +3,7 @@
 - id: music-02
   text: A piano has eighty-eight keys, and more than two hundred strings hiding inside.
 - id: music-03
-  text: If you uncurled a French horn, its tube would be longer than two grown-ups lying head to toe.
+  text: If you uncurled a French horn, its tube would be about as long as two grown-ups lying head to toe.
 - id: music-04
   text: Violin players make music by sliding hairs from a horse’s tail across the strings.
 - id: music-05
@@ -15,7 +15,7 @@
 - id: music-08
   text: Two astronauts once surprised everyone by playing Jingle Bells in space, with a harmonica and little bells.
 - id: music-09
-  text: Beethoven wrote some of his greatest music after he became deaf. He imagined the sounds in his head.
+  text: Beethoven wrote some of his greatest music when he could hardly hear. He imagined the sounds in his head.
 - id: music-10
   text: Some parrots dance to music, and bob their heads faster when the beat speeds up.
 - id: music-11

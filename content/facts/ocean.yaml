@@ -5,11 +5,11 @@
 - id: ocean-03
   text: Seahorse dads carry their babies in a pouch until they are ready to be born.
 - id: ocean-04
-  text: If a sea star loses an arm, it can slowly grow a brand new one.
+  text: Many sea stars can lose an arm and slowly grow a brand new one.
 - id: ocean-05
   text: Dolphins sleep with half of their brain at a time, and often keep one eye open.
 - id: ocean-06
-  text: Sea otters wrap themselves in seaweed at nap time, so they do not drift away.
+  text: Sea otters often wrap themselves in seaweed at nap time, so they do not drift away.
 - id: ocean-07
   text: A giant squid has eyes as big as dinner plates, for seeing in the deep sea.
 - id: ocean-08
@@ -35,6 +35,6 @@
 - id: ocean-18
   text: As a baby flounder grows, one eye moves over its head to join the other eye.
 - id: ocean-19
-  text: The anglerfish carries its own night-light, dangling from a little fishing pole on its head.
+  text: Some anglerfish carry their own night-light, dangling from a little fishing pole on their head.
 - id: ocean-20
   text: Humpback whales work together to catch their dinner by blowing a giant net of bubbles.

@@ -27,7 +27,7 @@
 - id: plants-14
   text: Plants make their own food out of water and air, using sunshine for power.
 - id: plants-15
-  text: In Utah, there is a whole forest that is really one tree, with thousands of trunks sharing roots.
+  text: In Utah, a whole forest with thousands of tree trunks grew from just one tiny seed.
 - id: plants-16
   text: The bee orchid plays dress-up. Its flower looks just like a fuzzy little bee.
 - id: plants-17

@@ -13,7 +13,7 @@
 - id: space-07
   text: Sunshine zooms through space for about eight minutes before it lands on your face.
 - id: space-08
-  text: The Moon pulls on you so gently that you could jump about six times as high there.
+  text: The Moon pulls so gently that a grown-up there would weigh about as much as a toddler does here.
 - id: space-09
   text: Jupiter is more than twice as heavy as all of our other planets put together.
 - id: space-10

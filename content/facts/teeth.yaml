@@ -31,10 +31,10 @@
 - id: teeth-16
   text: Your spit is a tooth helper! It washes away crumbs and carries minerals that keep teeth strong.
 - id: teeth-17
-  text: Some monkeys floss! They slide hairs or coconut threads between their teeth.
+  text: Some monkeys floss! They slide feathers or coconut threads between their teeth.
 - id: teeth-18
   text: Turtles have no teeth to brush. They snip their food with a beak, like a bird.
 - id: teeth-19
   text: Puppies lose their baby teeth, just like children. Then they grow forty-two big dog teeth.
 - id: teeth-20
-  text: Goldfish have teeth, but you cannot see them smile. Their teeth are down in their throats!
+  text: Goldfish have teeth, but you will never see a toothy grin. Their teeth are down in their throats!

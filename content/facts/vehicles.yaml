@@ -9,7 +9,7 @@
 - id: vehicles-05
   text: Three moon buggies that astronauts drove are still parked on the Moon.
 - id: vehicles-06
-  text: The rocket that took people to the Moon was as tall as a thirty-six-story building.
+  text: The rocket that first took people to the Moon was taller than a thirty-story building.
 - id: vehicles-07
   text: The first bicycles had no pedals. Riders pushed along with their feet, just like on a balance bike.
 - id: vehicles-08

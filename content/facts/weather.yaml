@@ -1,11 +1,11 @@
 - id: weather-01
-  text: One fluffy white cloud can weigh as much as one hundred elephants, and still float!
+  text: The water in one fluffy white cloud can weigh as much as one hundred elephants!
 - id: weather-02
   text: From an airplane, you can sometimes see that a rainbow is really a whole circle.
 - id: weather-03
   text: Raindrops are not pointy. Small ones are round, and big ones are shaped like hamburger buns.
 - id: weather-04
-  text: A flash of lightning is about five times as hot as the surface of the Sun.
+  text: A flash of lightning can be five times as hot as the surface of the Sun.
 - id: weather-05
   text: Snowflakes grow in countless different patterns, but those lacy little stars nearly always have six arms.
 - id: weather-06

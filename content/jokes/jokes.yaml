@@ -1,210 +1,210 @@
 - id: joke-001
-  question: What do you call a bear with no teeth?
-  answer: A gummy bear!
+  question: Why is Timber the beaver’s toothbrush so short?
+  answer: The handle was delicious!
 - id: joke-002
-  question: When does a tooth visit the dentist?
-  answer: At tooth-thirty!
+  question: Why does Mabel the elephant love bath time?
+  answer: Her nose is the shower!
 - id: joke-003
-  question: Why did the king see the dentist?
-  answer: He wanted a shiny new crown!
+  question: When does Moss the turtle leave for Friday’s party?
+  answer: On Monday!
 - id: joke-004
-  question: What do tubas brush with?
-  answer: A tuba toothpaste!
+  question: What does Olive the owl yell on the slide?
+  answer: Woo, hoo, hoo!
 - id: joke-005
-  question: Why was the centipede late for soccer?
-  answer: It was still putting on its socks!
+  question: Why does Hazel the hedgehog need more balloons?
+  answer: She keeps hugging them! Pop!
 - id: joke-006
-  question: Where does a lamb get clean?
-  answer: In the baaath!
+  question: Where does Maple the squirrel keep her toothbrush?
+  answer: She buried it somewhere. Have you seen it?
 - id: joke-007
+  question: How does Pebble the penguin like his soup?
+  answer: Frozen, on a stick!
+- id: joke-008
+  question: Why is Biscuit the dog so dizzy?
+  answer: He almost caught his tail!
+- id: joke-009
+  question: What does Milo the mouse say for photos?
+  answer: Cheese! Wait, where is it?
+- id: joke-010
+  question: Why does Clover the rabbit wear two hats?
+  answer: One for each ear!
+- id: joke-011
+  question: How long is Bruno the bear’s little nap?
+  answer: Only until spring!
+- id: joke-012
+  question: What does Pip the frog dip in ketchup?
+  answer: His French flies!
+- id: joke-013
+  question: Why is Poppy the panda so quick to color?
+  answer: You only need one crayon!
+- id: joke-014
+  question: Does Willow the cat like her fancy new bed?
+  answer: No, but she loves the box!
+- id: joke-015
+  question: Why does Sunny the lion brush for so long?
+  answer: First his teeth, then all that hair!
+- id: joke-016
+  question: What does Ziggy the raccoon call a trash can?
+  answer: His lunch box!
+- id: joke-017
+  question: Why did Dottie the duck move her picnic inside?
+  answer: It stopped raining!
+- id: joke-018
+  question: How does Ripple the otter get dry?
+  answer: Dry? He has never heard of it!
+- id: joke-019
+  question: Why did Fern the deer bring Mom only stems?
+  answer: The flowers were too tasty!
+- id: joke-020
   question: Why do octopus goodbyes take so long?
   answer: Every arm wants a turn to wave!
-- id: joke-008
-  question: What kind of soap do pigs use?
-  answer: Hogwash!
-- id: joke-009
-  question: What do sea creatures wash their hair with?
-  answer: Clam-poo!
-- id: joke-010
-  question: Which dinosaur has the cleanest teeth?
-  answer: The flossiraptor!
-- id: joke-011
-  question: What did one tooth shout to the wiggly tooth?
-  answer: Hang in there, buddy!
-- id: joke-012
-  question: Why is a bee’s hair always sticky?
-  answer: It uses a honeycomb!
-- id: joke-013
-  question: Which dinosaur is the noisiest sleeper?
-  answer: The dino-snore!
-- id: joke-014
-  question: Where do cows go on rainy days?
-  answer: To the mooovies!
-- id: joke-015
-  question: Why did the teddy bear skip dessert?
-  answer: It was already stuffed!
-- id: joke-016
-  question: Why did the banana stay in bed?
-  answer: It wasn’t peeling well!
-- id: joke-017
-  question: Why did the cookie see the doctor?
-  answer: It felt a little crummy!
-- id: joke-018
-  question: Which color do kittens like best?
-  answer: Purrrple!
-- id: joke-019
-  question: What do cats eat on hot days?
-  answer: Mice cream cones!
-- id: joke-020
-  question: What do frogs drink on snowy days?
-  answer: Hot croak-o!
 - id: joke-021
-  question: Which class do snakes like best?
-  answer: Hissstory!
+  question: How do you cheer for a wiggly tooth?
+  answer: Hang in there, little buddy!
 - id: joke-022
-  question: How do little bees get to class?
-  answer: They ride the school buzz!
+  question: Why does a shark start brushing at lunch?
+  answer: To finish all those teeth by bedtime!
 - id: joke-023
-  question: Why did the bicycle lie down?
-  answer: It was two tired!
+  question: What does a giraffe’s dentist need most?
+  answer: A very tall ladder!
 - id: joke-024
-  question: How does the ocean say hello?
-  answer: It gives a big wave!
+  question: What does a hippo brush its teeth with?
+  answer: The kitchen broom!
 - id: joke-025
-  question: What do clouds wear under their pants?
-  answer: Thunderwear!
+  question: Why is the dragon’s toothbrush all melted?
+  answer: He had the hiccups!
 - id: joke-026
-  question: How do you get a tissue to dance?
-  answer: Put a little boogie in it!
+  question: Why do dragon birthdays take so long?
+  answer: Blowing on the candles lights them again!
 - id: joke-027
-  question: What did the baby corn ask its mom?
-  answer: Where is Pop Corn?
+  question: How many socks does a snake need?
+  answer: Just one, but a really long one!
 - id: joke-028
-  question: How do you help a space baby sleep?
-  answer: You rocket!
+  question: Why is the giraffe still hungry after lunch?
+  answer: Lunch is only halfway down!
 - id: joke-029
-  question: When do astronauts eat their sandwiches?
-  answer: At launch time!
+  question: Why are fireflies so easy to find?
+  answer: Their bottoms keep lighting up!
 - id: joke-030
-  question: Why did the Moon stop eating?
-  answer: It was a full moon!
+  question: Why did the little bat spill her milk?
+  answer: She was drinking upside down again!
 - id: joke-031
-  question: What do you call a snowman in July?
-  answer: A puddle!
+  question: What did the kangaroo find in her pocket?
+  answer: Two keys, one button, and a baby!
 - id: joke-032
-  question: How do snowmen ride to school?
-  answer: On their icicles!
+  question: What did the worm say to its own tail?
+  answer: Hello! Are you new here?
 - id: joke-033
-  question: What do you call a train with a cold?
-  answer: An achoo-choo train!
+  question: What does a baby snail ask all day?
+  answer: Are we there yet?
 - id: joke-034
-  question: What do you call a cow on a trampoline?
-  answer: A milkshake!
+  question: Why did the fish return its umbrella?
+  answer: It still got wet!
 - id: joke-035
-  question: What do ducks put in their soup?
-  answer: Quackers!
+  question: Why won’t the snowman take a warm bath?
+  answer: He would turn into the bath!
 - id: joke-036
-  question: Why did the pony whisper?
-  answer: It was a little hoarse!
+  question: Why do bunnies love to kiss snowmen?
+  answer: Every kiss comes with a carrot!
 - id: joke-037
-  question: Why are fish so clever?
-  answer: They spend all day in schools!
+  question: Why are zebras always ready for bed?
+  answer: They never take off their striped pajamas!
 - id: joke-038
-  question: Why can’t leopards sneak a cookie?
-  answer: They always get spotted!
+  question: What does Mama Pig say to clean piglets?
+  answer: Go get dirty right now!
 - id: joke-039
-  question: What do elephants wear to the pool?
-  answer: Their swimming trunks!
+  question: How does a rooster say good night?
+  answer: Cockadoodle-snooze!
 - id: joke-040
-  question: Why did the chicken cross the playground?
-  answer: To get to the other slide!
+  question: What does a train squeeze on its toothbrush?
+  answer: Toot-toot-paste!
 - id: joke-041
-  question: Why should you never tickle an egg?
-  answer: It might crack up!
+  question: What does Papa Train say at dinner?
+  answer: Small bites, and chew, chew, chew!
 - id: joke-042
-  question: What do you call a napping bull?
-  answer: A bulldozer!
+  question: What makes a little ghost’s hair so shiny?
+  answer: Lots of bubbly sham-boo!
 - id: joke-043
-  question: What music do bunnies dance to?
-  answer: Hip-hop!
+  question: Which dinosaur cleans between its teeth?
+  answer: The mighty flossiraptor!
 - id: joke-044
-  question: Which game do mice play at recess?
-  answer: Hide-and-squeak!
+  question: What is that rumble in the dinosaur’s bed?
+  answer: Just a great big dino-snore!
 - id: joke-045
-  question: What do you call a pig doing karate?
-  answer: A pork chop!
+  question: What does a muddy lamb need before bed?
+  answer: A nice warm baaath!
 - id: joke-046
-  question: How does a puppy stop a movie?
-  answer: It presses the paws button!
+  question: What does a storm cloud put on first?
+  answer: A clean pair of thunderwear!
 - id: joke-047
-  question: What did the dog say about sandpaper?
-  answer: Rough! Rough!
+  question: Who tucks baby corn into bed?
+  answer: Mom Corn and Pop Corn!
 - id: joke-048
-  question: Why do hummingbirds hum?
-  answer: They forgot the words!
+  question: What picks up little bees every morning?
+  answer: The big yellow school buzz!
 - id: joke-049
-  question: What do you call a fly with no wings?
-  answer: A walk!
+  question: What comes down the track needing a tissue?
+  answer: A little achoo-choo!
 - id: joke-050
-  question: What did the snail say while riding a turtle?
-  answer: Whee! Slow down!
+  question: Which crayon does a happy kitten pick?
+  answer: The purrrple one!
 - id: joke-051
-  question: What do you call a sad strawberry?
-  answer: A blueberry!
+  question: What crunches in a duckling’s lunch box?
+  answer: Peanut butter quackers!
 - id: joke-052
-  question: Which fruit loves the playground slide?
-  answer: A kiwheee!
+  question: What does a cow watch with her popcorn?
+  answer: Funny mooovies!
 - id: joke-053
-  question: What shoes do bananas wear?
-  answer: Slippers!
+  question: Why won’t your teddy bear finish his peas?
+  answer: His tummy is stuffed all the time!
 - id: joke-054
-  question: What do you call a pretend noodle?
-  answer: An impasta!
+  question: What does a banana wear with pajamas?
+  answer: Very slippery slippers!
 - id: joke-055
-  question: What did one plate tell the other?
-  answer: Dinner is on me!
+  question: What is in a centipede’s laundry basket?
+  answer: Socks, socks, socks, and more socks!
 - id: joke-056
-  question: What did one wall tell the other?
-  answer: Meet you at the corner!
+  question: What does a puddle say to new boots?
+  answer: Come on in, the mud is great!
 - id: joke-057
-  question: What did zero say to eight?
-  answer: Hey, I like your belt!
+  question: Why did the sock hide under the bed?
+  answer: It smelled the foot coming!
 - id: joke-058
-  question: Why did the math book need a hug?
-  answer: It had so many problems!
+  question: What does your toothbrush say after dinner?
+  answer: Ooh, I see we had spinach!
 - id: joke-059
-  question: Which letter do pirates like best?
-  answer: Arrr!
+  question: Why does toothpaste feel so loved?
+  answer: It gets a squeeze twice a day!
 - id: joke-060
-  question: What did the volcano tell its baby?
-  answer: I lava you!
+  question: Why did the back tooth start to giggle?
+  answer: The toothbrush found its ticklish spot!
 - id: joke-061
-  question: What did one snowman ask the other?
-  answer: Do you smell carrots, too?
+  question: Why did the Tooth Fairy borrow a truck?
+  answer: She is visiting the crocodiles tonight!
 - id: joke-062
-  question: Why did the girl run around her bed?
-  answer: To catch up on her sleep!
+  question: What does your pillow say at bedtime?
+  answer: Look out, here comes that head again!
 - id: joke-063
-  question: Why did the boy toss the butter?
-  answer: To see a butterfly!
+  question: What does a chicken beg for at bedtime?
+  answer: One more book, book, book!
 - id: joke-064
-  question: What makes an octopus laugh?
-  answer: Ten tickles!
+  question: Why did the flamingo buy just one shoe?
+  answer: The other foot never comes down!
 - id: joke-065
-  question: Why do seals swim in salt water?
-  answer: Pepper water makes them sneeze!
+  question: Who won the big race between the sloths?
+  answer: Ask me next week. They’re still going!
 - id: joke-066
-  question: Which side of a duck has more feathers?
-  answer: The outside!
+  question: What happens when a whale hops in the tub?
+  answer: The whole street gets a bath!
 - id: joke-067
-  question: What goes tick, tock, woof, woof?
-  answer: A watchdog!
+  question: How did the goat like his birthday card?
+  answer: It was yummy! So was the envelope!
 - id: joke-068
-  question: What says oom, oom?
-  answer: A cow walking backward!
+  question: What did the parrot say?
+  answer: Squawk! What did the parrot say?
 - id: joke-069
-  question: Can a frog jump higher than a house?
-  answer: Of course! Houses can’t jump!
+  question: What did the skunk say about stinky socks?
+  answer: Ooh, they smell just like home!
 - id: joke-070
-  question: Why do birds fly south for winter?
-  answer: It’s much too far to walk!
+  question: Why can’t a woodpecker finish a knock-knock joke?
+  answer: It never stops knocking!
