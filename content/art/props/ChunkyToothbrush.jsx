@@ -14,11 +14,11 @@ export function ChunkyToothbrush({ color = COLORS.mint, expression, ...transform
         <StrokedPath d="M-20-16H24M-20 0H24M-20 16H24" color="#6CC6FA" />
       </ShadedBox>
       <ShadedPath
-        d="M47-190C47-176 74-178 73-200Q73-212 79-220Q70-222 62-218Q47-220 47-208Z"
+        d="M47-186C47-170 72-174 70-196Q68-206 73-212Q78-222 66-222Q47-226 47-210Z"
         fill={COLORS.pink}
         lightOffset={[-4, -4]}
       >
-        <Gloss d="M58-190Q57-204 66-211" width={5} opacity={0.9} />
+        <Gloss d="M57-186Q61-194 58-201T62-214" width={5} opacity={0.9} />
       </ShadedPath>
       <ShadedPath
         d="M-15-226Q-15-242 0-242Q15-242 15-226V-172Q10-160 10-148C10-124 31-116 31-76C31-30 24 0 0 0C-24 0-31-30-31-76C-31-116-12-124-12-148Z"

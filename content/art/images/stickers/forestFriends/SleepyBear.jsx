@@ -18,7 +18,7 @@ const HUGGING_POSE = {
 export function SleepyBear() {
   return (
     <g>
-      <LegendaryBackdrop y={-170} scale={2.36} colors={['#2E1A75', '#9A4DE8']} />
+      <LegendaryBackdrop y={-186} scale={2.3} colors={['#2E1A75', '#9A4DE8']} />
       <Twinkles points="-172,-170 180,-180 -150,-110" color="white" scale={1.3} />
       <EmbossedPath d={CRADLE_OUTLINE} depth={14} />
       <Character

@@ -69,8 +69,8 @@ export const FOREST_FRIENDS = {
     </Sticker>
   ),
   'stump-house': (
-    <Sticker bounds="-216 -422 430 472">
-      <GrassMound scale={2.15} y={4} />
+    <Sticker bounds="-224 -422 460 476">
+      <GrassMound scale={2.3} x={6} y={4} />
       <StumpHouse />
       <Twinkles points="-172,-380 190,-340 184,-140 -176,-140" scale={1.8} />
     </Sticker>

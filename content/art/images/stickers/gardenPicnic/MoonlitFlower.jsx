@@ -2,23 +2,35 @@ import { GrassMound } from '../../../props/GrassMound.jsx';
 import { Moonflower } from '../../../props/Moonflower.jsx';
 import { SleepyMoon } from '../../../props/SleepyMoon.jsx';
 import { SmallBlossom } from '../../../props/SmallBlossom.jsx';
-import { BackdropDisk } from '../../../shared/BackdropDisk.jsx';
-import { Glow } from '../../../shared/Glow.jsx';
+import { GradientPath } from '../../../shared/GradientPath.jsx';
+import { PolkaDots } from '../../../shared/PolkaDots.jsx';
 import { COLORS } from '../../../shared/propColors.js';
+import { RadialRepeat } from '../../../shared/RadialRepeat.jsx';
 import { Twinkles } from '../../../shared/Twinkles.jsx';
+
+/** Dark outer petals separate the white bloom from the sticker's white edge. */
+function NightPetals() {
+  return (
+    <RadialRepeat count={6} y={-172}>
+      <GradientPath
+        d="M0 0C-76-34-58-92-4-118Q0-120 4-118C58-92 76-34 0 0Z"
+        colors={['#6B3FD6', '#231259']}
+      />
+      <PolkaDots points="0,-104 -25,-87 25,-87" radius={3.2} color={COLORS.lemon} />
+    </RadialRepeat>
+  );
+}
 
 export function MoonlitFlower() {
   return (
     <g>
-      <BackdropDisk y={-104} scale={1.14} colors={['#2E1A75', '#7A3FD6']} />
-      <Glow y={-140} radius={110} color={COLORS.aqua} />
-      <GrassMound color={COLORS.pine} y={-4} />
-      <Twinkles points="-80,-76 84,-84 -52,-56 58,-58" color={COLORS.lemon} scale={0.5} />
-      <Moonflower expression="joy" y={6} scale={1.14} />
-      <SleepyMoon x={-102} y={-212} scale={0.3} />
-      <SmallBlossom x={-62} y={0} scale={0.6} color={COLORS.lilac} />
-      <SmallBlossom x={62} y={2} scale={0.5} color={COLORS.blush} />
-      <Twinkles points="104,-222 126,-170 -122,-30 122,-34" />
+      <GrassMound color={COLORS.pine} y={-6} scale={0.8} />
+      <NightPetals />
+      <Moonflower expression="joy" y={-4} scale={1.12} />
+      <SleepyMoon x={-106} y={-274} scale={0.3} />
+      <SmallBlossom x={-48} y={-4} scale={0.55} color={COLORS.lilac} />
+      <SmallBlossom x={50} y={-4} scale={0.5} color={COLORS.blush} />
+      <Twinkles points="74,-278 126,-172 -128,-172 98,-72" />
     </g>
   );
 }

@@ -70,7 +70,7 @@ export const GARDEN_PICNIC = {
     </Sticker>
   ),
   moonflower: (
-    <Sticker bounds="-134 -256 272 274">
+    <Sticker bounds="-140 -302 276 314">
       <MoonlitFlower />
     </Sticker>
   ),

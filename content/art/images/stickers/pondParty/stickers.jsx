@@ -54,18 +54,18 @@ export const POND_PARTY = {
     </Sticker>
   ),
   goldfish: (
-    <Sticker bounds="-128 -200 226 198">
+    <Sticker bounds="-128 -182 218 180">
       <Goldfish rotation={-10} expression="grin" />
-      <SoapBubble x={84} y={-166} scale={0.28} />
-      <SoapBubble x={60} y={-192} scale={0.18} />
+      <SoapBubble x={72} y={-150} scale={0.28} />
+      <SoapBubble x={52} y={-174} scale={0.18} />
       <Twinkles points="-66,-150 80,-24" />
     </Sticker>
   ),
   umbrella: (
     <Sticker bounds="-86 -220 230 218">
       <Umbrella rotation={12} expression="joy" />
-      <Droplet x={-50} y={-58} />
-      <Droplet x={62} y={-28} />
+      <Droplet x={-20} y={-56} />
+      <Droplet x={46} y={-42} />
       <Twinkles points="-66,-204 134,-176" />
     </Sticker>
   ),
@@ -75,7 +75,7 @@ export const POND_PARTY = {
     </Sticker>
   ),
   'happy-hop': (
-    <Sticker bounds="-270 -492 524 518">
+    <Sticker bounds="-270 -502 524 528">
       <HappyHop />
     </Sticker>
   ),

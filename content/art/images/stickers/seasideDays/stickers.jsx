@@ -71,8 +71,8 @@ export const SEASIDE_DAYS = {
     <Sticker bounds="-110 -140 220 216">
       <EmbossedPath d="M-12-10H26L14 20H34L-12 76L-2 38H-24Z" depth={5} />
       <GrumbleCloud />
-      <Droplet x={-74} y={48} scale={0.9} />
-      <Droplet x={-44} y={76} scale={0.7} />
+      <Droplet x={-76} y={42} scale={0.9} />
+      <Droplet x={-44} y={52} />
       <Droplet x={64} y={54} />
       <Twinkles points="92,-122 -100,-112" />
     </Sticker>

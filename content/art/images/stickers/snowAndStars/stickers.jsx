@@ -76,7 +76,7 @@ export const SNOW_AND_STARS = {
     <Sticker bounds="-98 -214 198 214">
       <Telescope expression="wink" />
       <GoldStar x={-58} y={-190} scale={0.26} rotation={-12} />
-      <Twinkles points="80,-78 -74,-46" />
+      <Twinkles points="46,-78 -52,-50" />
     </Sticker>
   ),
   'snow-globe': (

@@ -27,11 +27,11 @@ export const SPARKLE_SQUAD = {
     </Sticker>
   ),
   'trusty-brush': (
-    <Sticker bounds="-114 -238 140 240">
+    <Sticker bounds="-114 -236 132 238">
       <g transform="rotate(-24) scale(1.2 1)">
         <ChunkyToothbrush color="#B678FF" expression="grin" />
       </g>
-      <SoapBubble x={8} y={-142} scale={0.36} />
+      <SoapBubble x={-8} y={-138} scale={0.36} />
       <SoapBubble x={-100} y={-84} scale={0.3} color={COLORS.aqua} />
       <SoapBubble x={-78} y={-40} scale={0.2} />
     </Sticker>
@@ -54,10 +54,10 @@ export const SPARKLE_SQUAD = {
     </Sticker>
   ),
   'tiny-mirror': (
-    <Sticker bounds="-12 -210 178 218">
+    <Sticker bounds="-6 -210 158 218">
       <DentalMirror expression="wink" rotation={28} />
       <Tooth x={100} y={4} scale={0.46} rotation={8} expression="joy" edgeColor={COLORS.sky} />
-      <Twinkles points="4,-184 156,-110 2,-110" />
+      <Twinkles points="10,-180 142,-104 14,-108" />
     </Sticker>
   ),
   'runaway-bug': (
@@ -65,7 +65,7 @@ export const SPARKLE_SQUAD = {
       <SoapBubble x={-98} y={-34} scale={0.44} />
       <SoapBubble x={-106} y={-88} scale={0.28} color={COLORS.lilac} />
       <PlaqueBug isRunning rotation={12} />
-      <Twinkles points="-66,-168 100,-30" />
+      <Twinkles points="-40,-162 90,-32" />
     </Sticker>
   ),
   'super-tooth': (
@@ -74,7 +74,7 @@ export const SPARKLE_SQUAD = {
     </Sticker>
   ),
   'rocket-brush': (
-    <Sticker bounds="-136 -140 282 286">
+    <Sticker bounds="-136 -140 278 286">
       <RocketBrush />
     </Sticker>
   ),
