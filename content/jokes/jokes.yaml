@@ -192,7 +192,7 @@
   answer: The other foot never comes down!
 - id: joke-065
   question: Who won the big race between the sloths?
-  answer: Ask me next week. They’re still going!
+  answer: Ask me next week. They are still going!
 - id: joke-066
   question: What happens when a whale hops in the tub?
   answer: The whole street gets a bath!
