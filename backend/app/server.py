@@ -7,6 +7,8 @@ from types import TracebackType
 import uvicorn
 from fastapi import FastAPI
 
+logger = logging.getLogger(__name__)
+
 ExceptionInfo = tuple[type[BaseException] | None, BaseException | None, TracebackType | None]
 
 
@@ -18,12 +20,15 @@ class RedactingFormatter(logging.Formatter):
         return "".join([*traceback.format_tb(stack), type(error).__name__])
 
 
-def run_server(app: FastAPI, host: str, port: int) -> None:
+def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter("%(asctime)s %(levelname)s %(name)s: %(message)s"))
     # At INFO, uvicorn logs addresses and httpx logs URLs that contain purchase tokens.
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
-    logger = logging.getLogger("app")
     logger.setLevel(logging.INFO)
+
+
+def run_server(app: FastAPI, host: str, port: int) -> None:
+    configure_logging()
     logger.info("Starting the API on port %d", port)
     uvicorn.run(app, host=host, port=port, workers=1, log_config=None, access_log=False)

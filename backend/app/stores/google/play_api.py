@@ -57,7 +57,8 @@ class PlayApi:
         if not self._credentials.valid:
             try:
                 self._credentials.refresh(partial(send_auth_request, self._client))
-            except GoogleAuthError as error:
+            # google-auth raises TypeError if the response is not a JSON object.
+            except (GoogleAuthError, TypeError) as error:
                 raise StoreUnavailableError("Google issued no access token") from error
         return str(self._credentials.token)
 
@@ -67,6 +68,8 @@ def _check_response(response: httpx.Response) -> None:
         raise PurchaseGoneError("Play Developer API returned HTTP 410")
     if response.status_code in {HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND}:
         body = parse_store_payload(PlayErrorResponse, response.content)
-        if any(item.reason in INVALID_TOKEN_REASONS for item in body.error.errors):
-            raise InvalidTokenError("Play Developer API rejected the token")
+        reasons = {item.reason for item in body.error.errors}
+        if reasons & INVALID_TOKEN_REASONS:
+            raise InvalidTokenError(f"Play Developer API rejected the token: {reasons}")
+        raise StoreUnavailableError(f"Play Developer API rejected the request: {reasons}")
     require_success(response)
