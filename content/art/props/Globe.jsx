@@ -1,3 +1,5 @@
+import { Cloud } from '../scenery/Cloud.jsx';
+import { PolkaDots } from '../shared/PolkaDots.jsx';
 import { PropFace } from '../shared/PropFace.jsx';
 import { ShadedOval } from '../shared/ShadedOval.jsx';
 import { StrokedPath } from '../shared/StrokedPath.jsx';
@@ -16,7 +18,14 @@ export function Globe({ expression, ...transform }) {
     <Transform {...transform}>
       <ShadedOval rx={100} fill="#4DB9F7" shadeOpacity={0.18}>
         <path d={CONTINENTS} fill="#6FDB72" />
-        <StrokedPath d="M-14 72H20M2 82H28M-8-46H16" color="#FFFFFF" width={8} opacity={0.8} />
+        <PolkaDots points="-70,-44 -52,-66 52,-64 74,-44 -54,48 72,36" radius={5} color="#45BA72" />
+        <Cloud x={-4} y={-44} scale={0.14} />
+        <StrokedPath
+          d="M-20 58q6 6 12 0q6 6 12 0M6 72q6 6 12 0q6 6 12 0"
+          color="#FFFFFF"
+          width={2.5}
+          opacity={0.7}
+        />
       </ShadedOval>
       <PropFace expression={expression} y={4} scale={1.25} />
     </Transform>

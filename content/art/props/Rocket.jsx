@@ -1,5 +1,4 @@
 import { Gloss } from '../shared/Gloss.jsx';
-import { Glow } from '../shared/Glow.jsx';
 import { darkenColor } from '../shared/mixColors.js';
 import { COLORS } from '../shared/propColors.js';
 import { ShadedPath } from '../shared/ShadedPath.jsx';
@@ -13,7 +12,6 @@ export function Rocket({ color = COLORS.red, hasFlame = true, ...transform }) {
     <Transform {...transform}>
       {hasFlame && (
         <>
-          <Glow y={130} radius={90} />
           <path d="M-26 96C-44 130-14 160 0 190C14 160 44 130 26 96Z" fill={COLORS.orange} />
           <path d="M-14 96C-24 120-8 136 0 154C8 136 24 120 14 96Z" fill={COLORS.lemon} />
         </>
@@ -24,7 +22,7 @@ export function Rocket({ color = COLORS.red, hasFlame = true, ...transform }) {
       <rect x={-30} y={74} width={60} height={26} rx={8} fill={COLORS.indigo} />
       <ShadedPath
         d="M0-142C66-96 72 10 40 82Q0 92-40 82C-72 10-66-96 0-142Z"
-        fill="#FFFFFF"
+        fill="#E6F2FF"
         lightOffset={[-16, 0]}
       >
         <path d="M-70-74Q0-52 70-74V-150H-70ZM-70 48Q0 66 70 48V62Q0 80-70 62Z" fill={color} />

@@ -7,6 +7,7 @@ import { LeafSprig } from './LeafSprig.jsx';
 export function Canopy({ color = '#22996E', fruitColor, seed = 1, ...transform }) {
   return (
     <Transform {...transform}>
+      <circle r={120} fill={color} />
       <LeafSprig x={250} y={90} rotation={172} scale={0.62} color={darkenColor(color, 0.1)} />
       <LeafSprig x={470} y={10} rotation={140} scale={0.56} color={color} />
       <Foliage

@@ -36,12 +36,13 @@ export function StumpHouse({
   doorColor,
   windowColor,
   isDoorOpen,
+  hasChimney = true,
   ...transform
 }) {
   return (
     <Transform {...transform}>
       <CastShadow x={14} y={6} radius={215} />
-      <Chimney x={104} y={-330} rotation={8} />
+      {hasChimney && <Chimney x={104} y={-330} rotation={8} />}
       <ShadedPath d={STUMP} fill={color} lightOffset={[-30, 0]} shadeOpacity={0.18}>
         <StrokedPath
           d="M-96-84Q-98-44-120-14M-70-60V-24M-36-200V-160M22-196V-150M72-70Q72-36 84-14M102-200V-176M100-84Q102-50 116-30"

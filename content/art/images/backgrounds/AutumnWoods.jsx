@@ -13,7 +13,6 @@ import { ForegroundLeaves } from '../../scenery/ForegroundLeaves.jsx';
 import { FramingTrunk } from '../../scenery/FramingTrunk.jsx';
 import { Grass } from '../../scenery/Grass.jsx';
 import { Hill } from '../../scenery/Hill.jsx';
-import { Leaf } from '../../scenery/Leaf.jsx';
 import { LightRays } from '../../scenery/LightRays.jsx';
 import { Log } from '../../scenery/Log.jsx';
 import { OakTree } from '../../scenery/OakTree.jsx';
@@ -22,27 +21,8 @@ import { Sky } from '../../scenery/Sky.jsx';
 import { Sun } from '../../scenery/Sun.jsx';
 import { Toadstool } from '../../scenery/Toadstool.jsx';
 import { TreeLine } from '../../scenery/TreeLine.jsx';
-import { Gloss } from '../../shared/Gloss.jsx';
-import { darkenColor } from '../../shared/mixColors.js';
-import { ShadedOval } from '../../shared/ShadedOval.jsx';
-import { StrokedPath } from '../../shared/StrokedPath.jsx';
-import { Symmetric } from '../../shared/Symmetric.jsx';
 import { Transform } from '../../shared/Transform.jsx';
-
-function Pumpkin({ color = '#FF8A2B', ...transform }) {
-  return (
-    <Transform {...transform}>
-      <CastShadow radius={86} />
-      <StrokedPath d="M0-96Q0-118 14-126" color="#5E8F3C" width={14} />
-      <Symmetric>
-        <ShadedOval x={38} y={-50} rx={42} ry={50} fill={darkenColor(color, 0.08)} />
-      </Symmetric>
-      <ShadedOval y={-50} rx={38} ry={54} fill={color} />
-      <Gloss d="M-18-60Q-16-80-6-88" opacity={0.4} />
-      <Leaf y={-100} rotation={-70} scale={0.8} color="#7FB347" />
-    </Transform>
-  );
-}
+import { Pumpkin } from '../foods/fruits.jsx';
 
 function Distance() {
   return (
@@ -91,8 +71,13 @@ export function AutumnWoods() {
       <Acorn x={1010} y={1280} scale={0.3} rotation={-50} />
       <Acorn x={1050} y={1290} scale={0.36} rotation={20} />
       <Snail x={1030} y={1106} scale={0.28} isMirrored />
-      <Pumpkin x={130} y={1250} />
-      <Pumpkin x={230} y={1280} scale={0.55} color="#FFD166" />
+      <CastShadow x={160} y={1256} radius={120} />
+      <Transform x={130} y={1256} scale={0.85}>
+        <Pumpkin />
+      </Transform>
+      <Transform x={230} y={1276} scale={0.45}>
+        <Pumpkin />
+      </Transform>
       <FallingLeaves area={[150, 330, 200, 620]} count={5} />
       <FallingLeaves area={[820, 250, 320, 300]} count={5} seed={7} />
       <ForegroundLeaves y={1530} scale={0.85} color="#B8432F" />

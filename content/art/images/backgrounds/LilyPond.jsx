@@ -102,8 +102,8 @@ export function LilyPond() {
       <LilyPad x={110} y={1090} isMirrored />
       <PaperBoat x={800} y={935} scale={0.36} />
       <Ripples x={800} y={936} scale={0.55} />
-      <Goldfish x={1080} y={1190} scale={0.4} opacity={0.75} isMirrored />
-      <Goldfish x={560} y={1485} scale={0.4} opacity={0.7} />
+      <Goldfish x={1080} y={1190} scale={0.4} isMirrored />
+      <Goldfish x={560} y={1485} scale={0.4} />
       <Dragonfly x={400} y={680} scale={0.42} rotation={40} />
       <Snail x={84} y={846} scale={0.3} />
       <GiantLilyPad x={600} y={1230} scale={1.08} />

@@ -14,7 +14,6 @@ import { Snowfall } from '../../scenery/Snowfall.jsx';
 import { Sun } from '../../scenery/Sun.jsx';
 import { TreeLine } from '../../scenery/TreeLine.jsx';
 import { Glow } from '../../shared/Glow.jsx';
-import { COLORS } from '../../shared/propColors.js';
 import { Scatter } from '../../shared/Scatter.jsx';
 import { ShadedPath } from '../../shared/ShadedPath.jsx';
 import { StrokedPath } from '../../shared/StrokedPath.jsx';
@@ -71,7 +70,7 @@ export function SnowyHill() {
       <Snowman x={1050} y={1275} scale={1.05} />
       <CastShadow x={170} y={1270} radius={100} />
       <Sled x={170} y={1270} scale={0.8} />
-      <Songbird x={165} y={1216} scale={0.55} color={COLORS.red} />
+      <Songbird x={190} y={1216} scale={0.55} />
       <LeafSprig x={40} y={1520} rotation={14} color="#1F7F7A" />
       <Bush x={130} y={1490} scale={1.2} color="#2F9C96" berryColor="#FF4F5E" />
       <Bush x={1110} y={1480} scale={1.3} color="#2F9C96" berryColor="#FF4F5E" seed={4} />

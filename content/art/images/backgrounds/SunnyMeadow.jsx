@@ -1,6 +1,5 @@
 import { Bumblebee } from '../../props/Bumblebee.jsx';
 import { Butterfly } from '../../props/Butterfly.jsx';
-import { GardenWindmill } from '../../props/GardenWindmill.jsx';
 import { HotAirBalloon } from '../../props/HotAirBalloon.jsx';
 import { Ladybug } from '../../props/Ladybug.jsx';
 import { Snail } from '../../props/Snail.jsx';
@@ -49,7 +48,7 @@ function Distance() {
         bottomY={1040}
       />
       <Cottage x={290} y={935} scale={0.32} />
-      <GardenWindmill x={720} y={915} scale={0.5} />
+
       <PoplarTree x={375} y={925} scale={0.36} />
       <PoplarTree x={800} y={935} scale={0.42} color="#5CCB8C" />
       <Scatter area={[380, 915, 440, 50]} count={22}>
@@ -73,7 +72,7 @@ export function SunnyMeadow() {
       <Clearing x={600} y={1240} />
       <Fence x={-10} y={1010} scale={0.62} postCount={11} />
       <OakTree x={100} y={1080} scale={1.22} fruitColor="#FF5A76" />
-      <Songbird x={150} y={520} scale={0.55} color={COLORS.gold} />
+      <Songbird x={150} y={526} scale={0.55} color={COLORS.gold} />
       <StumpHouse x={1010} y={1030} scale={0.88} />
       {[
         [1000, 1072, 40],
@@ -92,7 +91,7 @@ export function SunnyMeadow() {
       <Toadstool x={982} y={1290} scale={0.55} color="#FFB733" rotation={-8} />
       <Ladybug x={1050} y={1165} scale={0.26} isMirrored />
       <Butterfly x={250} y={1130} scale={0.34} rotation={18} />
-      <Snail x={330} y={1400} scale={0.38} />
+      <Snail x={410} y={1440} scale={0.38} />
       <Bumblebee x={1100} y={590} scale={0.3} isMirrored />
       <Canopy x={-30} y={-10} color="#35B879" fruitColor="#FFFFFF" />
       <Canopy x={1260} y={-40} scale={0.8} color="#4CC46E" seed={5} isMirrored />
