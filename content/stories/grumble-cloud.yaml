@@ -38,8 +38,8 @@ pages:
         minDurationSec: 120
       - text: “I am not mad!”
         speaker: bear
-      - text: The thunder made a little crab run and hide.
         effect: thunder
+      - text: The thunder made a little crab run and hide.
       - text: Bruno had not meant to scare anyone.
         minDurationSec: 105
   - picture: Ripple the otter sits close to a sad Bruno the bear and holds a striped umbrella over them both. Rain pours from the big cloud, and nowhere else.

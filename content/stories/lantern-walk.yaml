@@ -18,6 +18,7 @@ pages:
     sentences:
       - text: Some fireflies came blinking through the trees.
         minDurationSec: 120
+        effect: twinkle
       - text: Then she saw a monster with big, round ears!
         effect: rustle
       - text: It was taller than ten rabbits in a pile.

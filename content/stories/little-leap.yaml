@@ -61,10 +61,9 @@ pages:
       - text: The goldfish moved well out of the way.
         minDurationSec: 120
       - text: One, two, three, and kick! Did he make it?
-        effect: boing
+        effect: splash
       - text: “Not yet. Just wet.”
         speaker: frog
-        effect: splash
       - text: “But I got wet a lot closer!”
         speaker: frog
         minDurationSec: 90

@@ -10,14 +10,14 @@ pages:
       - text: Poppy wanted to bake a pie, but her basket was empty.
       - text: She looked again. It was still empty.
         minDurationSec: 120
-      - text: “Who ate all my blueberries?”
-        speaker: panda
       - text: A pie with no berries is just a hat.
         minDurationSec: 90
+      - text: “Who ate all my blueberries?”
+        speaker: panda
+        effect: knock
   - picture: Olive the owl stands grandly in the kitchen doorway in a detective’s hat, holding up a magnifying glass and hiding her other wing behind her back. Poppy the panda shows her the empty basket.
     sentences:
       - text: In came Detective Olive, with one wing behind her back.
-        effect: knock
       - text: “But I have not called you yet!”
         speaker: panda
         minDurationSec: 75
@@ -31,13 +31,13 @@ pages:
         speaker: owl
         minDurationSec: 75
       - text: Olive followed them to the curtains.
+        effect: rustle
       - text: The curtains had a long, striped tail.
         minDurationSec: 105
   - picture: The curtain is open on Ziggy the raccoon, who shrugs innocently with bright blue paws and a blue chin. Olive the owl, one wing behind her back, inspects him through her magnifying glass.
     sentences:
       - text: “Ziggy, did you eat the berries?”
         speaker: owl
-        effect: rustle
       - text: His hands were blue. His chin was blue.
         minDurationSec: 90
       - text: “No. I have always been blue.”
