@@ -1,0 +1,25 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getHours } from 'date-fns/getHours';
+import { parseISO } from 'date-fns/parseISO';
+
+const EVENING_START_HOUR = 14;
+
+/** Returns 'yyyy-MM-dd' in the device's time zone. Such dates sort correctly as strings. */
+export function getLocalDate(timestampMs) {
+  return formatISO(timestampMs, { representation: 'date' });
+}
+
+export function getSessionSlot(timestampMs) {
+  return getHours(timestampMs) < EVENING_START_HOUR ? 'morning' : 'evening';
+}
+
+export function shiftDate(localDate, dayCount) {
+  return getLocalDate(addDays(parseISO(localDate), dayCount));
+}
+
+/** The result is negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+// Excludes white space, control and format characters, and combining marks without a base.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}]/u;
+
+/** Returns a schema for one typed line. `maxLength` counts code points after NFC normalization. */
+export function createTextLineSchema({ maxLength, blankMessage }) {
+  return z
+    .string()
+    .normalize('NFC')
+    .overwrite((text) => text.replace(/\s+/g, ' '))
+    .trim()
+    .regex(VISIBLE_CHARACTER, blankMessage)
+    .refine((text) => [...text].length <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+/** Returns "1 star" or "3 stars". */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}

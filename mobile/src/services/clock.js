@@ -1,0 +1,4 @@
+export const systemClock = {
+  getNowMs: () => Date.now(),
+  getMonotonicMs: () => performance.now(),
+};

@@ -1,0 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+
+export const systemRandom = {
+  getFraction: () => Math.random(),
+  createId: () => randomUUID(),
+};
