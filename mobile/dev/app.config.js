@@ -1,0 +1,3 @@
+const { name, slug, version, extra, orientation } = require('../app.json').expo;
+
+module.exports = { name, slug, version, extra, orientation, platforms: ['ios', 'android', 'web'] };

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { createDeviceServices } from '../src/services/createDeviceServices';
+
+const services = {
+  ...createDeviceServices(),
+};
+
+registerRootComponent(() => <App services={services} />);

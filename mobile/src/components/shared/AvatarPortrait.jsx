@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '../../theme';
+import { Illustration } from './Illustration';
+
+export function AvatarPortrait({ avatarId, size = 44 }) {
+  return (
+    <View style={styles.circle}>
+      <Illustration imageKey={`avatars/${avatarId}/portrait`} size={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: radii.pill, backgroundColor: colors.goldTint, overflow: 'hidden' },
+});

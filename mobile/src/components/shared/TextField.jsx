@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { colors, maxFontScales, radii } from '../../theme';
+import { FormField } from './FormField';
+
+export function TextField({ label, hint, error, onChange, onLayout, ...inputProps }) {
+  return (
+    <FormField label={label} hint={hint} error={error} onLayout={onLayout}>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={Boolean(error)}
+        onChangeText={onChange}
+        returnKeyType="done"
+        maxFontSizeMultiplier={maxFontScales.parent}
+        outlineStyle={styles.outline}
+        {...inputProps}
+      />
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radii.parentCard, backgroundColor: colors.card },
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '../../../components/shared/Button';
+import { Dialog } from '../../../components/shared/Dialog';
+import { NightScreen } from '../../../components/shared/NightScreen';
+import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
+import { ignoreStorageError } from '../../../store/runWrite';
+import { updateSettings } from '../../../store/slices/settingsSlice';
+
+export function MirrorOffer({ onAnswer }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  useSpokenPrompt('mirror-offer');
+
+  function closeOffer() {
+    // If this write fails, the only effect is that the offer appears again.
+    dispatch(updateSettings({ hasSeenMirrorOffer: true })).catch(ignoreStorageError);
+    onAnswer();
+  }
+
+  function openGate() {
+    navigation.navigate('Parent', { screen: 'MirrorPermission' });
+    closeOffer();
+  }
+
+  return (
+    <NightScreen>
+      <Dialog
+        isVisible
+        onDismiss={closeOffer}
+        imageKey="spots/mirror"
+        title="A magic mirror?"
+        message="The front camera can show you while you brush. Nothing is recorded, saved or sent."
+      >
+        <Button label="Ask a grown-up" icon="human-male-child" onPress={openGate} />
+        <Button label="Brush without the mirror" variant="secondary" onPress={closeOffer} />
+      </Dialog>
+    </NightScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function BuddyScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SessionCompleteScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeStarGoal() {
+  return null;
+}

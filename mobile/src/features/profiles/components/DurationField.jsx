@@ -1,0 +1,36 @@
+import { ChoiceGrid } from '../../../components/shared/ChoiceGrid';
+import { ChoiceTile } from '../../../components/shared/ChoiceTile';
+import { FormField } from '../../../components/shared/FormField';
+import { DURATIONS_SEC, formatDuration, getAutoSec } from '../../../domain/duration';
+import { MAX_LEVEL } from '../../../domain/levels';
+
+function describeAutoDuration(level, birthYear, nowMs) {
+  const currentSec = getAutoSec({ level, birthYear }, nowMs);
+  const longestSec = getAutoSec({ level: MAX_LEVEL, birthYear }, nowMs);
+  const growth =
+    currentSec < longestSec ? ` and grows with each level to ${formatDuration(longestSec)}` : '';
+  const ageLimit = longestSec < DURATIONS_SEC.at(-1) ? ', the limit before age 4' : '';
+  return `Dentists advise two minutes. Auto is ${formatDuration(currentSec)} now${growth}${ageLimit}.`;
+}
+
+export function DurationField({ level, birthYear, nowMs, value, onChange, ...fieldProps }) {
+  return (
+    <FormField
+      label="Brushing time"
+      hint={describeAutoDuration(level, birthYear, nowMs)}
+      {...fieldProps}
+    >
+      <ChoiceGrid minTileWidth={100} role="radiogroup">
+        <ChoiceTile label="Auto" isSelected={value === null} onPress={() => onChange(null)} />
+        {DURATIONS_SEC.map((durationSec) => (
+          <ChoiceTile
+            key={durationSec}
+            label={formatDuration(durationSec)}
+            isSelected={durationSec === value}
+            onPress={() => onChange(durationSec)}
+          />
+        ))}
+      </ChoiceGrid>
+    </FormField>
+  );
+}

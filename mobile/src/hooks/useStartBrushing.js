@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+
+import { readClock } from '../store/slices/clockSlice';
+import { selectCanStartSession } from '../store/slices/entitlementSlice';
+
+/** Returns `startBrushing(mode, contentId)`, which opens Brushing, or the paywall after the trial. */
+export function useStartBrushing() {
+  const navigation = useNavigation();
+  const store = useStore();
+  return function startBrushing(mode, contentId = null) {
+    store.dispatch(readClock());
+    if (selectCanStartSession(store.getState())) {
+      navigation.navigate('Brushing', { mode, contentId });
+    } else {
+      navigation.navigate('Paywall');
+    }
+  };
+}
