@@ -1,8 +1,9 @@
 import { ShadedPath } from '../../shared/ShadedPath.jsx';
+import { StrokedPath } from '../../shared/StrokedPath.jsx';
 import { Symmetric } from '../../shared/Symmetric.jsx';
 import { Transform } from '../../shared/Transform.jsx';
 import { FacePlane } from '../face/FacePlane.jsx';
-import { WHITE } from '../palette.js';
+import { SHADE, WHITE } from '../palette.js';
 import { Oval } from '../parts/Oval.jsx';
 
 function Ears({ ear, turn, droop }) {
@@ -40,6 +41,7 @@ export function Head({ species, turn = 0, earDroop = 0 }) {
       >
         <Oval x={-48} y={-71} rx={27} ry={10} rotation={-24} fill={WHITE} opacity={0.24} />
         <FacePlane turn={turn}>{species.headMarkings}</FacePlane>
+        {species.hasRim && <StrokedPath d={species.headPath} color={SHADE} width={4.5} />}
       </ShadedPath>
       {species.overHead}
       {species.frontEar && <Ears ear={species.frontEar} turn={turn} droop={earDroop} />}

@@ -6,13 +6,13 @@ import { Symmetric } from '../../shared/Symmetric.jsx';
 import { createEllipsePath, mirrorPath } from '../geometry.js';
 import { INK } from '../palette.js';
 
-const STAR_LENS = 'M0-48L19-26L46-15L31 11L28 39L0 33L-28 39L-31 11L-46-15L-19-26Z';
+const STAR_LENS = 'M0-50L17-24L47-16L28 9L29 41L0 30L-29 41L-28 9L-47-16L-17-24Z';
 const HEART_LENS = mirrorPath('M0-27C16-48 44-36 42-8C41 14 18 32 0 42');
 const SUN_LENS = 'M-26-29H28Q42-29 41-14C39 18 26 32 0 32C-26 32-38 14-38-16Q-38-29-26-29Z';
 const MASK_OUTLINE = mirrorPath('M0-26C30-44 70-46 116-40C114 14 90 40 56 38C28 38 18 14 0 14');
 
 /** `lensPath` is the right lens around its own center. */
-function Spectacles({ lensPath, color, lensColor, lensOpacity = 0.2 }) {
+function Spectacles({ lensPath, color, lensColor, lensOpacity = 0.12, trimColor }) {
   return (
     <Symmetric>
       <StrokedPath d="M0-11Q8-11 14-7M91-10L108-15" color={color} width={7} />
@@ -22,8 +22,11 @@ function Spectacles({ lensPath, color, lensColor, lensOpacity = 0.2 }) {
         fill={lensColor}
         fillOpacity={lensOpacity}
         stroke={color}
-        strokeWidth="8"
+        strokeWidth={trimColor ? 11 : 8}
       />
+      {trimColor && (
+        <StrokedPath d={lensPath} transform="translate(52 0)" color={trimColor} width={5.5} />
+      )}
     </Symmetric>
   );
 }
@@ -65,14 +68,16 @@ function HeroMask() {
 
 export const GLASSES = {
   'round-glasses': (
+    <Spectacles lensPath={createEllipsePath(0, 0, 37)} color="#2F7FE0" lensColor={COLORS.ice} />
+  ),
+  'star-glasses': (
     <Spectacles
-      lensPath={createEllipsePath(0, 0, 37)}
-      color="#2F7FE0"
-      lensColor={COLORS.ice}
-      lensOpacity={0.14}
+      lensPath={STAR_LENS}
+      color={COLORS.indigo}
+      trimColor={COLORS.gold}
+      lensColor={COLORS.lemon}
     />
   ),
-  'star-glasses': <Spectacles lensPath={STAR_LENS} color={COLORS.amber} lensColor={COLORS.lemon} />,
   sunglasses: <Sunglasses />,
   'heart-glasses': <Spectacles lensPath={HEART_LENS} color="#FF4785" lensColor={COLORS.pink} />,
   'hero-mask': <HeroMask />,

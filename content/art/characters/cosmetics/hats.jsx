@@ -15,7 +15,7 @@ import { Pompom } from '../parts/Pompom.jsx';
 
 function PartyHat() {
   return (
-    <Transform x={6} y={-8} rotation={8}>
+    <Transform x={4} y={1} rotation={6}>
       <ShadedPath
         d="M-52-4L-5-108Q0-115 5-108L52-4Q0 16-52-4Z"
         fill={COLORS.mint}

@@ -1,6 +1,6 @@
 import { StrokedPath } from '../../shared/StrokedPath.jsx';
 import { Transform } from '../../shared/Transform.jsx';
-import { CREASE, INK, SHADE, WATER, WHITE } from '../palette.js';
+import { CREASE, INK, WATER, WHITE } from '../palette.js';
 import { Clip } from '../parts/Clip.jsx';
 import { Oval } from '../parts/Oval.jsx';
 
@@ -10,7 +10,7 @@ const EYE_SHAPES = {
   teary: { hasTear: true },
   wide: { hasSclera: true, scale: 1.08, pupilScale: 0.86 },
   averted: { hasSclera: true, pupilScale: 0.95 },
-  heavy: { lid: 'M-19-1Q0 6 20 1', isLidShaded: true },
+  heavy: { lid: 'M-17-4Q2-9 20 1', pupilScale: 0.92 },
   narrowed: { lid: 'M-19-4L18-16' },
   blink: { line: 'M-16 3Q0 10 16 3' },
   closed: { line: 'M-17 1Q0 19 17 1' },
@@ -43,7 +43,7 @@ function Eyeball({ gaze, hasSclera, hasTear, scale, pupilScale = 1.08 }) {
 
 /** One eye around the origin. The left eye mirrors its lids, but not its gaze or catchlights. */
 export function Eye({ shapeName, isLeft, gaze, face }) {
-  const { line, lid, isLidShaded, ...eyeballProps } = EYE_SHAPES[shapeName];
+  const { line, lid, ...eyeballProps } = EYE_SHAPES[shapeName];
   const eyeball = (
     <Transform isMirrored={isLeft}>
       <Eyeball gaze={gaze} hasSclera={face.hasSclera} {...eyeballProps} />
@@ -52,9 +52,12 @@ export function Eye({ shapeName, isLeft, gaze, face }) {
   const edge = line ?? lid;
   return (
     <Transform isMirrored={isLeft}>
-      {isLidShaded && <path d={`${lid}C22-27-19-29-19-1Z`} fill={SHADE} />}
       {lid && <Clip d={`${lid}H30V40H-30V0Z`}>{eyeball}</Clip>}
-      {edge ? <StrokedPath d={edge} color={face.lidColor} width={line ? 7 : 5} /> : eyeball}
+      {edge ? (
+        <StrokedPath d={edge} color={line ? face.closedEyeColor : INK} width={line ? 7 : 5} />
+      ) : (
+        eyeball
+      )}
     </Transform>
   );
 }

@@ -43,7 +43,7 @@ function Incisors({ y, scale }) {
   return (
     <g transform={`translate(0 ${y}) scale(${scale})`}>
       <path
-        d="M-10 1L0 0L10 1V11Q10 15 6 15H-6Q-10 15-10 11Z"
+        d="M-13-6H13V9Q13 15 7 15H-7Q-13 15-13 9Z"
         fill={WHITE}
         stroke="#B9A9D6"
         strokeWidth="1.3"
@@ -59,7 +59,11 @@ export function Mouth({ shape, face }) {
     <g>
       {face.hasMuzzle && <StrokedPath d={`M0-12V${shape.lipY - 1}`} color={INK} width={4} />}
       {shape.opening && <OpenMouth d={path} shape={shape} hasFrontTeeth={!face.incisorScale} />}
-      {face.incisorScale && <Incisors y={shape.lipY + 3} scale={face.incisorScale} />}
+      {face.incisorScale && (
+        <Clip d={shape.opening ?? `${path}V60H-30Z`}>
+          <Incisors y={shape.lipY + 3} scale={face.incisorScale} />
+        </Clip>
+      )}
       {shape.line && <StrokedPath d={path} color={INK} width={5} />}
     </g>
   );

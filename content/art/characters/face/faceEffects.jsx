@@ -38,6 +38,16 @@ function ToothSparkle({ face }) {
   );
 }
 
+function SleepBubbles() {
+  return (
+    <g fill={COLORS.ice} stroke={WATER} strokeWidth="2.5">
+      <Oval x={122} y={-22} rx={5} />
+      <Oval x={138} y={-42} rx={8} />
+      <Oval x={156} y={-72} rx={12} />
+    </g>
+  );
+}
+
 function Crumbs({ face }) {
   return (
     <g transform={`translate(${face.mouthX} ${face.mouthY})`} fill="#E8A040">
@@ -53,5 +63,6 @@ export const FACE_EFFECTS = {
   tears: Tears,
   flush: Flush,
   sparkle: ToothSparkle,
+  bubbles: SleepBubbles,
   crumbs: Crumbs,
 };

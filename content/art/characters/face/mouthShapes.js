@@ -1,7 +1,8 @@
 /**
- * A closed mouth has a `line` and an open one an `opening`; `muzzlePath` replaces either on species
+ * A closed mouth has a `line` and an open one an `opening`; `muzzlePath` replaces `line` on species
  * with a split upper lip. The other fields are y coordinates at the center of the mouth: the upper
- * lip, the edges of the teeth and the top of the tongue.
+ * lip, the edges of the teeth and the top of the tongue. A line's last subpath runs left to right,
+ * because incisors are clipped to the area below it.
  */
 export const MOUTH_SHAPES = {
   smile: {
@@ -9,18 +10,16 @@ export const MOUTH_SHAPES = {
     muzzlePath: 'M-23 3C-18 15-4 14 0 3C4 14 18 15 23 3',
     lipY: 3,
   },
-  slight: { opening: 'M0 6C10 6 10 20 0 20C-10 20-10 6 0 6Z', lipY: 4, tongueY: 14 },
   smirk: { line: 'M-17 7Q4 17 21 1', lipY: 10 },
   frown: { line: 'M-16 17Q0 1 16 17', lipY: 8 },
   wavy: { line: 'M-18 13Q-12 6-6 10Q0 14 6 10Q12 6 18 13', lipY: 10 },
   skewed: { line: 'M-11 12Q0 7 13 9', lipY: 8 },
-  chew: { line: 'M-22 7Q-10 19 0 8Q10 19 22 7M-28 10Q-24 2-17 1M28 10Q24 2 17 1', lipY: 8 },
+  chew: { line: 'M-28 10Q-24 2-17 1M28 10Q24 2 17 1M-22 7Q-10 19 0 8Q10 19 22 7', lipY: 8 },
   happy: {
-    opening: 'M-24 0Q0 7 24 0C25 20 13 31 0 31C-13 31-25 20-24 0Z',
-    muzzlePath: 'M-25 0Q-11 9 0 2Q11 9 25 0C25 21 13 32 0 32C-13 32-25 21-25 0Z',
-    lipY: 2,
+    opening: 'M-27 0Q0 8 27 0C27 20 15 31 0 31C-15 31-27 20-27 0Z',
+    lipY: 3,
     frontTeethY: 12,
-    tongueY: 19,
+    tongueY: 18,
   },
   laugh: {
     opening: 'M-31-2Q0 6 31-2C33 24 17 38 0 38C-17 38-33 24-31-2Z',

@@ -58,7 +58,7 @@ export const MOVING_POSES = {
     lean: -20,
     headTilt: 8,
     offset: [-12, 8],
-    tailRotation: 20,
+    tailRotation: 4,
     leftHand: { x: 62, y: -112, bend: -8 },
     rightHand: { x: 112, y: -120, bend: 2, layer: 'back' },
     leftFoot: { x: -22, y: 0, bend: 8 },

@@ -14,8 +14,8 @@ const DEFAULT_POSE = {
   headTurn: 0,
   tailRotation: 0,
   shadowRadius: 104,
-  leftHand: { x: -97, y: -90, bend: -7 },
-  rightHand: { x: 97, y: -90, bend: -7 },
+  leftHand: { x: -101, y: -96, bend: -8 },
+  rightHand: { x: 101, y: -96, bend: -8 },
   leftFoot: { x: -38, y: 0 },
   rightFoot: { x: 38, y: 0 },
 };

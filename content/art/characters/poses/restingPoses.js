@@ -23,7 +23,7 @@ export const RESTING_POSES = {
     offset: [-92, 2],
     lean: 84,
     headTilt: -22,
-    bodyTurn: 0.5,
+    bodyTurn: 0.9,
     tailRotation: -100,
     shadowRadius: 190,
     leftHand: { x: -22, y: -52, bend: -16, layer: 'front' },

@@ -1,12 +1,12 @@
-const LEFT_HAND_ON_HIP = { x: -76, y: -84, bend: -32 };
+const LEFT_HAND_ON_HIP = { x: -82, y: -82, bend: -30 };
 
 /** Each pose lists its differences from the default pose of resolvePose.js. */
 export const STANDING_POSES = {
   stand: {},
-  wave: { lean: -3, headTilt: -4, rightHand: { x: 152, y: -202, bend: 16, gesture: 'open' } },
+  wave: { lean: -3, headTilt: -4, rightHand: { x: 146, y: -198, bend: 13, gesture: 'open' } },
   cheer: {
-    leftHand: { x: -154, y: -204, bend: 13, gesture: 'open' },
-    rightHand: { x: 154, y: -204, bend: 13, gesture: 'open' },
+    leftHand: { x: -148, y: -196, bend: 10, gesture: 'open' },
+    rightHand: { x: 148, y: -196, bend: 10, gesture: 'open' },
     leftFoot: { x: -46, y: 0 },
     rightFoot: { x: 46, y: 0 },
   },
@@ -75,13 +75,12 @@ export const STANDING_POSES = {
   },
   'hands-on-hips': {
     leftHand: LEFT_HAND_ON_HIP,
-    rightHand: { ...LEFT_HAND_ON_HIP, x: 76 },
+    rightHand: { ...LEFT_HAND_ON_HIP, x: 82 },
     leftFoot: { x: -52, y: 0 },
     rightFoot: { x: 52, y: 0 },
   },
   brush: {
     hasToothbrush: true,
-    leftHand: LEFT_HAND_ON_HIP,
     rightHand: { x: 112, y: -164, bend: 22, layer: 'front' },
   },
 };

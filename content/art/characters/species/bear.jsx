@@ -12,7 +12,7 @@ export const bear = createSpecies({
   sceneScale: 1.18,
   headBounds: { y: -22, radius: 160 },
   colors: { fur: FUR, belly: MUZZLE, pad: MUZZLE },
-  torsoPath: mirrorPath('M0-190C50-190 70-160 79-116C90-60 62-31 0-31'),
+  torsoPath: mirrorPath('M0-190C48-190 74-160 85-114C96-56 62-26 0-26'),
   legRadii: [33, 29, 17],
   headMarkings: <Oval y={52} rx={49} ry={42} fill={MUZZLE} />,
   ear: {

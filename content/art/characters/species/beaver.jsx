@@ -43,7 +43,7 @@ export const beaver = createSpecies({
   face: {
     eyeX: 50,
     eyeY: -6,
-    incisorScale: 1.25,
+    incisorScale: 1.12,
     mouthY: 48,
     mouthScale: [1.1, 1.1],
     cheekX: 86,

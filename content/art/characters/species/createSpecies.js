@@ -4,7 +4,7 @@ import { CREAM, INK, LIGHT_PINK } from '../palette.js';
 const MOUTH_HALF_HEIGHT = 16;
 const DEFAULT_BODY = {
   headPath: mirrorPath('M0-100C66-100 114-60 121 6C127 70 74 100 0 100'),
-  torsoPath: mirrorPath('M0-190C46-190 66-160 74-116C84-60 60-31 0-31'),
+  torsoPath: mirrorPath('M0-190C44-190 68-160 78-114C88-56 58-27 0-27'),
   armType: 'paw',
   footType: 'paw',
   legRadii: [30, 26, 16],
@@ -14,7 +14,7 @@ const DEFAULT_FACE = {
   eyeY: 4,
   eyeScale: 1,
   browY: -35,
-  lidColor: INK,
+  closedEyeColor: INK,
   cheekX: 80,
   cheekY: 42,
   cheekOpacity: 0.7,
@@ -27,7 +27,8 @@ const DEFAULT_FACE = {
 /**
  * Fills in the defaults of a species. Head parts use head coordinates (chin at y = 100 for every
  * species, so that neckwear fits all), torso parts use character coordinates. `headBounds` is the
- * circle around the head and ears that frames the portrait.
+ * circle around the head and ears that frames the portrait. `hasRim` outlines a pale head, which
+ * would vanish on a white card.
  */
 export function createSpecies({ colors, face: faceOverrides, hatAnchor, ...parts }) {
   const {

@@ -18,11 +18,11 @@ export const deer = createSpecies({
   armType: 'hoof',
   footType: 'hoof',
   legRadii: [27, 17],
-  torsoPath: mirrorPath('M0-190C42-190 60-160 68-116C77-64 56-38 0-38'),
+  torsoPath: mirrorPath('M0-190C42-190 62-160 71-116C80-60 56-31 0-31'),
   torsoMarkings: (
     <Symmetric>
-      <Oval x={58} y={-84} rx={5} fill={CREAM} />
-      <Oval x={52} y={-64} rx={4} fill={CREAM} />
+      <Oval x={60} y={-88} rx={5} fill={CREAM} />
+      <Oval x={56} y={-68} rx={4} fill={CREAM} />
     </Symmetric>
   ),
   headPath: mirrorPath('M0-98C62-98 104-60 111 4C117 62 62 100 0 100'),

@@ -20,7 +20,6 @@ export const dog = createSpecies({
       <path d={mirrorPath('M0-104L16-104C8-50 8-4 26 16C74 30 70 104 0 104')} fill={CREAM} />
     </>
   ),
-  torsoMarkings: <Oval x={68} y={-72} rx={20} ry={22} fill="#D9924E" />,
   frontEar: {
     x: 80,
     y: -78,

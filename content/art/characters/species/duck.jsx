@@ -30,7 +30,7 @@ export const duck = createSpecies({
   },
   tail: (
     <ShadedPath
-      d="M10 30C-40 34-72 6-76-36Q-74-46-64-38L-52-28Q-52-46-42-42Q-20-22 10-26Z"
+      d="M20 32C-40 36-84 22-98-18Q-98-28-86-22L-72-14Q-76-32-62-26Q-30-6 10-16Z"
       fill={FEATHERS}
       lightOffset={[-3, -8]}
     />

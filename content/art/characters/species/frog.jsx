@@ -15,7 +15,7 @@ export const frog = createSpecies({
   footType: 'webbed',
   legRadii: [34, 24, 13],
   headPath: mirrorPath(
-    'M0-62Q8-62 13-63C22-112 100-112 104-54Q105-40 110-32C124-16 134 4 134 26C134 80 70 100 0 100',
+    'M0-81Q10-81 20-80C36-126 108-114 104-58Q103-48 99-42C122-24 136 0 136 26C134 80 70 100 0 100',
   ),
   headMarkings: (
     <>
@@ -28,10 +28,10 @@ export const frog = createSpecies({
     </>
   ),
   face: {
-    eyeX: 58,
-    eyeY: -50,
+    eyeX: 60,
+    eyeY: -58,
     eyeScale: 1.22,
-    browY: -29,
+    browY: -28,
     hasSclera: true,
     hasMuzzle: false,
     mouthY: 22,
@@ -45,5 +45,5 @@ export const frog = createSpecies({
       <Oval x={9} y={2} rx={3} ry={4} fill="#2F8A3C" />
     </Symmetric>
   ),
-  hatAnchor: { y: -92, scale: 0.8 },
+  hatAnchor: { y: -89, scale: 0.66 },
 });

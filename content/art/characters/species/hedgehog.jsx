@@ -33,10 +33,10 @@ function Spikes({ y, radiusX, radiusY, lobeCount }) {
 export const hedgehog = createSpecies({
   sceneScale: 0.8,
   headBounds: { y: -10, radius: 166 },
-  colors: { fur: SKIN, paw: '#EDBF8A', foot: '#DDA571' },
+  colors: { fur: SKIN, paw: '#EDBF8A', pad: '#C98A62', foot: '#DDA571' },
   headPath: mirrorPath('M0-94C62-94 106-56 113 8C119 70 72 100 0 100'),
   behindHead: <Spikes y={-10} radiusX={134} radiusY={116} lobeCount={19} />,
-  behindTorso: <Spikes y={-130} radiusX={100} radiusY={70} lobeCount={15} />,
+  behindTorso: <Spikes y={-134} radiusX={106} radiusY={74} lobeCount={17} />,
   headMarkings: (
     <>
       <path

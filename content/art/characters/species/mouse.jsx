@@ -12,7 +12,7 @@ export const mouse = createSpecies({
   sceneScale: 0.66,
   headBounds: { y: -40, radius: 186 },
   colors: { fur: FUR, belly: '#FFF3F4', paw: '#FFC4D2', pad: '#FF94B2' },
-  torsoPath: mirrorPath('M0-190C42-190 58-160 66-116C76-62 54-34 0-34'),
+  torsoPath: mirrorPath('M0-190C40-190 60-160 71-114C82-58 56-30 0-30'),
   legRadii: [27, 16],
   headPath: mirrorPath('M0-92C58-92 100-54 112 8C122 66 66 100 0 100'),
   headMarkings: <Oval y={64} rx={52} ry={44} fill="#FFF3F4" />,
@@ -23,7 +23,7 @@ export const mouse = createSpecies({
     droopRotation: 36,
     element: <RoundEar radius={64} color={FUR} />,
   },
-  face: { eyeX: 47, cheekX: 74, whiskerColor: '#75688F', incisorScale: 0.8 },
+  face: { eyeX: 47, cheekX: 74, whiskerColor: '#75688F', incisorScale: 0.9 },
   nose: <Nose color={PINK} scale={0.9} />,
   tail: (
     <Tube

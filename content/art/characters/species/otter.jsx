@@ -14,7 +14,6 @@ export const otter = createSpecies({
   sceneScale: 0.96,
   headBounds: { y: -4, radius: 154 },
   colors: { fur: FUR, belly: BIB, paw: '#6E5049' },
-  torsoMarkings: <path d={mirrorPath('M0-178C28-178 48-122 48-88C48-58 28-41 0-41')} fill={BIB} />,
   headPath: mirrorPath('M0-90C72-90 120-54 126 12C131 70 76 100 0 100'),
   headMarkings: (
     <>

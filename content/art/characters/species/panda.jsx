@@ -7,13 +7,14 @@ import { Oval } from '../parts/Oval.jsx';
 import { createSpecies } from './createSpecies.js';
 
 const FUR = '#FFFDFA';
-const PATCH = '#3F3560';
+const PATCH = '#483D6B';
 
 export const panda = createSpecies({
   sceneScale: 1.12,
   headBounds: { y: -22, radius: 160 },
-  colors: { fur: FUR, belly: FUR, arm: PATCH },
-  torsoPath: mirrorPath('M0-190C48-190 68-160 78-116C90-60 62-31 0-31'),
+  colors: { fur: FUR, belly: FUR, arm: '#554A7B', leg: '#41365F', foot: '#554A7B' },
+  torsoPath: mirrorPath('M0-190C48-190 72-160 83-114C94-56 62-27 0-27'),
+  hasRim: true,
   legRadii: [32, 29, 17],
   torsoMarkings: <path d="M-110-200H110V-136Q0-108-110-136Z" fill={PATCH} />,
   headMarkings: (
@@ -25,9 +26,16 @@ export const panda = createSpecies({
     x: 78,
     y: -68,
     rotation: 38,
-    element: <RoundEar radius={38} color={PATCH} innerColor="#5A4E80" />,
+    element: <RoundEar radius={38} color={PATCH} innerColor="#66598F" />,
   },
-  face: { hasSclera: true, eyeScale: 0.88, lidColor: WHITE, browY: -52, cheekX: 86, cheekY: 54 },
+  face: {
+    hasSclera: true,
+    eyeScale: 0.94,
+    closedEyeColor: WHITE,
+    browY: -49,
+    cheekX: 86,
+    cheekY: 54,
+  },
   nose: <Nose scale={1.05} y={33} />,
   tail: <Oval x={-24} y={20} rx={16} fill={PATCH} />,
 });

@@ -15,7 +15,7 @@ export const penguin = createSpecies({
   legRadii: [15, 12],
   torsoPath: mirrorPath('M0-200C56-200 78-168 86-116C94-52 62-20 0-20'),
   torsoMarkings: (
-    <path d={mirrorPath('M0-176C30-176 60-118 60-80C60-44 36-28 0-28')} fill={WHITE} />
+    <path d={mirrorPath('M0-150C30-150 60-116 60-80C60-44 36-28 0-28')} fill={WHITE} />
   ),
   headPath: mirrorPath('M0-102C66-102 112-58 117 6C122 70 76 100 0 100'),
   headMarkings: (

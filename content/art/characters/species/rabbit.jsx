@@ -6,13 +6,14 @@ import { Oval } from '../parts/Oval.jsx';
 import { Pompom } from '../parts/Pompom.jsx';
 import { createSpecies } from './createSpecies.js';
 
-const FUR = '#F3EBFF';
+const FUR = '#F0E6FE';
 
 export const rabbit = createSpecies({
   sceneScale: 0.9,
   headBounds: { y: -70, radius: 182 },
   colors: { fur: FUR, belly: WHITE },
   headPath: mirrorPath('M0-98C58-98 98-62 108-10C138 48 96 100 0 100'),
+  hasRim: true,
   headMarkings: <Oval y={56} rx={50} ry={38} fill={WHITE} />,
   ear: {
     x: 44,

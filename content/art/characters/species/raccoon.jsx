@@ -17,6 +17,7 @@ export const raccoon = createSpecies({
   headPath: mirrorPath(
     'M0-95C60-95 102-66 114-18Q122 10 142 30Q146 37 137 39L124 41L127 54Q128 60 120 61C94 88 54 100 0 100',
   ),
+  hasRim: true,
   headMarkings: (
     <>
       <path
@@ -40,12 +41,19 @@ export const raccoon = createSpecies({
       <Ear
         path={mirrorPath('M0-70C22-70 44-30 38 16L0 16')}
         innerPath={mirrorPath('M0-52C12-52 26-22 22 8L0 8')}
-        color={LIGHT_FUR}
+        color="#DAD6E8"
         innerColor={MASK}
       />
     ),
   },
-  face: { hasSclera: true, eyeScale: 0.92, lidColor: WHITE, browY: -47, cheekX: 78, cheekY: 58 },
+  face: {
+    hasSclera: true,
+    eyeScale: 0.92,
+    closedEyeColor: WHITE,
+    browY: -47,
+    cheekX: 78,
+    cheekY: 58,
+  },
   nose: <Nose y={32} />,
   tail: (
     <Tube

@@ -40,11 +40,11 @@ export const squirrel = createSpecies({
       </Ear>
     ),
   },
-  face: { eyeX: 50, eyeY: 2, incisorScale: 0.8, cheekX: 74, cheekY: 48 },
+  face: { eyeX: 50, eyeY: 2, incisorScale: 0.9, cheekX: 74, cheekY: 48 },
   nose: <Nose color="#6B3540" scale={0.8} />,
   tail: (
     <ShadedPath
-      d="M10 26C-70 44-122-4-120-70Q-120-100-132-112C-176-96-200-134-190-174C-178-226-110-246-62-212C-6-172-20-90 10-40Z"
+      d="M10 26C-70 44-122-4-120-70Q-120-100-132-112C-176-96-200-134-190-174C-178-226-110-246-62-212C-6-172 8-100 10-40Z"
       fill="#C95630"
     >
       <StrokedPath

@@ -1,6 +1,7 @@
 import { ShadedPath } from '../../shared/ShadedPath.jsx';
 import { StrokedPath } from '../../shared/StrokedPath.jsx';
 import { Symmetric } from '../../shared/Symmetric.jsx';
+import { Transform } from '../../shared/Transform.jsx';
 import { mirrorPath } from '../geometry.js';
 import { Oval } from '../parts/Oval.jsx';
 import { Tube } from '../parts/Tube.jsx';
@@ -10,21 +11,8 @@ const SKIN = '#8FDDA0';
 const SHELL = '#23946E';
 const PLASTRON = '#FFE59A';
 
-export const turtle = createSpecies({
-  sceneScale: 0.88,
-  headBounds: { y: 0, radius: 134 },
-  colors: { fur: SKIN, belly: PLASTRON, pad: '#D9F7C9' },
-  footType: 'stump',
-  legRadii: [27, 27, 17],
-  headPath: mirrorPath('M0-98C62-98 102-58 108 4C116 68 70 100 0 100'),
-  headMarkings: (
-    <g fill="#62C486">
-      <Oval x={8} y={-74} rx={15} ry={10} />
-      <Oval x={40} y={-64} rx={9} ry={7} rotation={30} />
-      <Oval x={18} y={-52} rx={6} ry={5} />
-    </g>
-  ),
-  behindTorso: (
+function Shell() {
+  return (
     <ShadedPath d={mirrorPath('M0-212C84-212 128-160 128-98C128-48 84-26 0-26')} fill={SHELL}>
       <Symmetric>
         <path
@@ -36,12 +24,34 @@ export const turtle = createSpecies({
       </Symmetric>
       <Oval y={-110} rx={84} ry={82} fill="#E0AE4F" />
     </ShadedPath>
+  );
+}
+
+export const turtle = createSpecies({
+  sceneScale: 0.88,
+  headBounds: { y: 34, radius: 174 },
+  colors: { fur: SKIN, belly: PLASTRON, pad: '#D9F7C9' },
+  footType: 'stump',
+  legRadii: [27, 27, 17],
+  headPath: mirrorPath('M0-98C62-98 102-58 108 4C116 68 70 100 0 100'),
+  headMarkings: (
+    <g fill="#62C486">
+      <Oval x={8} y={-74} rx={15} ry={10} />
+      <Oval x={40} y={-64} rx={9} ry={7} rotation={30} />
+      <Oval x={18} y={-52} rx={6} ry={5} />
+    </g>
+  ),
+  behindTorso: <Shell />,
+  behindPortrait: (
+    <Transform y={176} scale={1.32}>
+      <Shell />
+    </Transform>
   ),
   torsoMarkings: (
     <>
-      <path d={mirrorPath('M0-178C34-178 70-126 70-84C70-44 40-26 0-26')} fill={PLASTRON} />
+      <path d={mirrorPath('M0-152C30-152 70-122 70-84C70-44 40-26 0-26')} fill={PLASTRON} />
       <StrokedPath
-        d="M0-170V-30M-56-122Q0-110 56-122M-66-82Q0-66 66-82"
+        d="M0-149V-30M-56-116Q0-104 56-116M-66-82Q0-66 66-82"
         color="#E8BC5E"
         width={4.5}
       />
