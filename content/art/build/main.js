@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { findImages } from './findImages.js';
 import { writeAsset } from './writeAsset.js';
+import { writeAvatarAnchors } from './writeAvatarAnchors.js';
 import { writeContactSheet } from './writeContactSheet.js';
 
 const { values, positionals } = parseArgs({
@@ -22,5 +23,8 @@ if (values.sheet) {
   for (const [index, image] of images.entries()) {
     await writeAsset(image);
     console.log(`[${index + 1}/${images.length}] ${image.key}`);
+  }
+  if (images.some(({ key }) => key.startsWith('avatars/'))) {
+    await writeAvatarAnchors();
   }
 }
