@@ -23,14 +23,15 @@ function Bristles() {
   );
 }
 
+// A pea-sized amount: children copy what the picture shows.
 function Paste() {
   return (
     <ShadedPath
-      d="M30-122C46-116 53-130 49-142C46-152 55-160 52-174C44-166 30-172 30-158Z"
-      fill="#7FE3F5"
+      d="M29-138C31-128 47-130 48-142Q48-149 52-156C42-153 30-160 29-148Z"
+      fill="#5CCBF5"
       lightOffset={[-3, -3]}
     >
-      <path d="M38-124C46-136 34-148 46-166" fill="none" stroke="#FFFFFF" strokeWidth="5" />
+      <path d="M35-141Q35-148 41-149" fill="none" stroke="#FFFFFF" strokeWidth="3.5" />
     </ShadedPath>
   );
 }
