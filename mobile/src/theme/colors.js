@@ -31,6 +31,8 @@ export const colors = {
   night: '#231259',
   border: '#E4DAF6',
   outline: '#9386B5',
+  silhouette: '#CBC2DF',
+  lockedTint: '#EFEBF9',
 
   glass: 'rgba(255, 255, 255, 0.18)',
   glassDark: 'rgba(35, 18, 89, 0.28)',
@@ -53,6 +55,20 @@ export const rarityColors = {
   rare: { main: colors.sky, tint: colors.skyTint, text: colors.skyDark },
   epic: { main: '#A855F7', tint: '#F1E3FF', text: colors.primary },
   legendary: { main: '#F5A800', tint: colors.goldTint, text: colors.goldDark },
+};
+
+export const stickerEdgeGradients = {
+  silver: ['#8E9BB3', '#F4F7FC', '#A9B4C8', '#EDF1F8', '#8E9BB3'],
+  gold: [colors.goldEdge, '#FFF0A8', '#F5B400', '#FFE680', colors.goldEdge],
+};
+
+/** White text has a contrast of at least 4.5 on every stop. */
+export const celebrationGradients = {
+  standard: [colors.primary, '#8A1FDB'],
+  common: ['#00514F', colors.mintDark],
+  rare: ['#123A8C', colors.skyDark],
+  epic: [colors.night, '#8A1FDB'],
+  legendary: ['#5C0F52', '#B8430A'],
 };
 
 export const mouthColors = {
