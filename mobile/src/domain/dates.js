@@ -11,8 +11,12 @@ export function getLocalDate(timestampMs) {
   return formatISO(timestampMs, { representation: 'date' });
 }
 
+export function getSlotOfHour(hour) {
+  return hour < EVENING_START_HOUR ? 'morning' : 'evening';
+}
+
 export function getSessionSlot(timestampMs) {
-  return getHours(timestampMs) < EVENING_START_HOUR ? 'morning' : 'evening';
+  return getSlotOfHour(getHours(timestampMs));
 }
 
 export function shiftDate(localDate, dayCount) {

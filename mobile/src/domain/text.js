@@ -18,3 +18,8 @@ export function createTextLineSchema({ maxLength, blankMessage }) {
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
   return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+/** Returns "A", "A and B" or "A, B and C". Hermes has no Intl.ListFormat. */
+export function formatList(items) {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { MaxFontScaleContext } from '../components/shared/AppText';
 import { MirrorPermissionScreen } from '../features/brushing/screens/MirrorPermissionScreen';
 import { ParentGate } from '../features/gate/components/ParentGate';
+import { DashboardScreen } from '../features/parent/screens/DashboardScreen';
 import { ChildEditorScreen } from '../features/profiles/screens/ChildEditorScreen';
 import { ChildrenScreen } from '../features/profiles/screens/ChildrenScreen';
 import { ProfileRecoveryScreen } from '../features/profiles/screens/ProfileRecoveryScreen';
@@ -18,6 +19,7 @@ export function ParentNavigator() {
     <ParentGate>
       <MaxFontScaleContext value={maxFontScales.parent}>
         <Stack.Navigator screenOptions={stackOptions}>
+          <Stack.Screen name="Dashboard" component={DashboardScreen} />
           <Stack.Screen name="Children" component={ChildrenScreen} />
           <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
           <Stack.Screen name="ProfileRecovery" component={ProfileRecoveryScreen} />

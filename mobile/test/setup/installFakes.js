@@ -3,12 +3,14 @@ import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 import { fakeAudio } from '../fakeAudio';
 import { fakeCamera } from '../fakeCamera';
 import { installFakeDevice } from '../fakeDevice';
+import { fakeLocalization } from '../fakeLocalization';
 import { DEFAULT_NOW, setTimeZone } from '../time';
 
 jest.mock('expo-audio', () => require('../fakeAudio').expoAudioModule);
 jest.mock('expo-camera', () => require('../fakeCamera').expoCameraModule);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-localization', () => require('../fakeLocalization').expoLocalizationModule);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -35,6 +37,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(DEFAULT_NOW) });
   fakeAudio.reset();
   fakeCamera.reset();
+  fakeLocalization.reset();
   installFakeDevice();
   // React Native's mock also finishes endless loops, which the native driver never does.
   NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(

@@ -1,0 +1,34 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+/** A card of MenuRows in the parent area, under an optional `title`. */
+export function MenuGroup({ title, children }) {
+  return (
+    <View style={styles.group}>
+      {title && (
+        <AppText variant="label" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      <Card variant="parent" style={styles.card}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  card: { paddingVertical: spacing.xs },
+});

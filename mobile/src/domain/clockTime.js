@@ -1,0 +1,14 @@
+const padDigits = (value) => String(value).padStart(2, '0');
+
+/** Returns "19:30" or "7:30 PM". */
+export function formatClockTime({ hour, minute }, is24Hour) {
+  if (is24Hour) {
+    return `${padDigits(hour)}:${padDigits(minute)}`;
+  }
+  return `${hour % 12 || 12}:${padDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function getClockTime(timestampMs) {
+  const date = new Date(timestampMs);
+  return { hour: date.getHours(), minute: date.getMinutes() };
+}

@@ -1,0 +1,63 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/shared/AppText';
+import { AvatarPortrait } from '../../../components/shared/AvatarPortrait';
+import { Touchable } from '../../../components/shared/Touchable';
+import { colors, radii, sizes, spacing } from '../../../theme';
+
+/** The width of one child's tab without a name, including the gap after it. */
+export const CHILD_TAB_WIDTH = sizes.parentTarget + spacing.xs;
+
+/** With `maxNameWidth`, only the selected child shows a name. */
+export function ChildSwitcher({ records, selectedChildId, maxNameWidth, onSelect }) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.switcher}
+      contentContainerStyle={styles.tabs}
+    >
+      {records.map(({ child }) => {
+        const isSelected = child.id === selectedChildId;
+        return (
+          <Touchable
+            key={child.id}
+            role="tab"
+            aria-label={child.name}
+            aria-selected={isSelected}
+            onPress={() => onSelect(child.id)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <AvatarPortrait avatarId={child.avatarId} size={sizes.parentTarget - 2 * spacing.xs} />
+            {(isSelected || maxNameWidth === undefined) && (
+              <AppText
+                variant="labelSmall"
+                color={isSelected ? colors.text : colors.textOnDark}
+                numberOfLines={1}
+                style={[styles.name, { maxWidth: maxNameWidth }]}
+              >
+                {child.name}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { flexGrow: 0 },
+  tabs: { gap: spacing.xs },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.glassDark,
+  },
+  selectedTab: { backgroundColor: colors.card },
+  name: { paddingHorizontal: spacing.sm },
+});
