@@ -1,3 +1,5 @@
+import { createFakeNotifier } from '../dev/fakeNotifier';
+import { StepperTimePicker } from '../dev/StepperTimePicker';
 import { createAudio } from '../src/services/audio/createAudio';
 import { systemClock } from '../src/services/clock';
 import { buildStorageEntries } from './factories';
@@ -14,6 +16,8 @@ export function createTestServices({ records, settings, entitlement, ...serviceO
     audio: createAudio(),
     clock: systemClock,
     random: createSeededRandom(),
+    notifier: createFakeNotifier({ status: 'granted' }),
+    TimePicker: StepperTimePicker,
     ...serviceOverrides,
   };
 }

@@ -5,8 +5,8 @@ import { getSlotOfHour } from './dates';
 /** iOS silently drops pending notifications beyond this count. */
 export const MAX_NOTIFICATION_COUNT = 64;
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-export const MORNING_TIME = { hour: 7, minute: 30 };
-export const BEDTIME = { hour: 19, minute: 30 };
+const MORNING_TIME = { hour: 7, minute: 30 };
+const BEDTIME = { hour: 19, minute: 30 };
 
 const WEEKDAY_NAMES = [
   'Monday',
@@ -18,6 +18,7 @@ const WEEKDAY_NAMES = [
   'Sunday',
 ];
 const WEEKDAY_SET_NAMES = {
+  '': 'No days',
   '1,2,3,4,5,6,7': 'Every day',
   '1,2,3,4,5': 'Weekdays',
   '6,7': 'Weekends',
@@ -32,8 +33,16 @@ export const reminderSchema = z.strictObject({
   enabled: z.boolean(),
 });
 
-export function createDailyReminder(id, time) {
+export function createDailyReminder(id, time = BEDTIME) {
   return { id, ...time, weekdays: ALL_WEEKDAYS, enabled: true };
+}
+
+/** The ids are fixed per child, so adding the pair twice adds it once. */
+export function createReminderPair(childId) {
+  return [
+    createDailyReminder(`${childId}-morning`, MORNING_TIME),
+    createDailyReminder(`${childId}-bedtime`, BEDTIME),
+  ];
 }
 
 /** Adds `savedReminders`, replaces those with the same ids, and sorts by time of day. */
@@ -69,9 +78,16 @@ export function getWeekdayName(weekday) {
   return WEEKDAY_NAMES[weekday - 1];
 }
 
-export function describeWeekdays(weekdays) {
-  return (
-    WEEKDAY_SET_NAMES[weekdays.join()] ??
-    weekdays.map((weekday) => getWeekdayName(weekday).slice(0, 3)).join(', ')
+export function abbreviateWeekday(weekday) {
+  return getWeekdayName(weekday).slice(0, 3);
+}
+
+export function toggleWeekday(weekdays, toggledWeekday) {
+  return ALL_WEEKDAYS.filter(
+    (weekday) => weekdays.includes(weekday) !== (weekday === toggledWeekday),
   );
+}
+
+export function describeWeekdays(weekdays) {
+  return WEEKDAY_SET_NAMES[weekdays.join()] ?? weekdays.map(abbreviateWeekday).join(', ');
 }

@@ -4,6 +4,7 @@ import { clockSlice } from './slices/clockSlice';
 import { deletionSlice } from './slices/deletionSlice';
 import { entitlementSlice } from './slices/entitlementSlice';
 import { familySlice } from './slices/familySlice';
+import { notificationsSlice } from './slices/notificationsSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { createTaskQueue } from './taskQueue';
 
@@ -14,6 +15,7 @@ export function createStore(services) {
       clock: clockSlice.reducer,
       entitlement: entitlementSlice.reducer,
       family: familySlice.reducer,
+      notifications: notificationsSlice.reducer,
       pendingDeletion: deletionSlice.reducer,
       settings: settingsSlice.reducer,
     },

@@ -5,15 +5,19 @@ import { Divider } from 'react-native-paper';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Row } from './Row';
 
 /** A card of MenuRows in the parent area, under an optional `title`. */
-export function MenuGroup({ title, children }) {
+export function MenuGroup({ title, titleLeading, children }) {
   return (
     <View style={styles.group}>
       {title && (
-        <AppText variant="label" role="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <Row style={styles.heading}>
+          {titleLeading}
+          <AppText variant="label" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+        </Row>
       )}
       <Card variant="parent" style={styles.card}>
         {Children.toArray(children).map((row, index) => (
@@ -29,6 +33,7 @@ export function MenuGroup({ title, children }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  title: { flex: 1 },
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   card: { paddingVertical: spacing.xs },
 });

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
 import { MenuGroup } from '../../../components/shared/MenuGroup';
 import { MenuRow } from '../../../components/shared/MenuRow';
+import { getAge } from '../../../domain/age';
+import { selectNowMs } from '../../../store/slices/clockSlice';
 
 const ROWS_BY_ROUTE = {
-  Guide: { icon: 'toothbrush-paste', title: 'Brushing guide', detail: 'What to do at each age' },
   PrivacyPolicy: {
     icon: 'shield-check',
     title: 'Privacy policy',
@@ -14,10 +16,18 @@ const ROWS_BY_ROUTE = {
   About: { icon: 'information', title: 'About', detail: 'Version and licenses' },
 };
 
-export function HelpMenu() {
+/** The guide opens at the age of `child`, which is optional. */
+export function HelpMenu({ child }) {
+  const nowMs = useSelector(selectNowMs);
   const { navigate } = useNavigation();
   return (
     <MenuGroup title="Good to know">
+      <MenuRow
+        icon="toothbrush-paste"
+        title="Brushing guide"
+        detail="What to do at each age"
+        onPress={() => navigate('Guide', child && { age: getAge(child.birthYear, nowMs) })}
+      />
       {Object.entries(ROWS_BY_ROUTE).map(([routeName, rowProps]) => (
         <MenuRow key={routeName} {...rowProps} onPress={() => navigate(routeName)} />
       ))}

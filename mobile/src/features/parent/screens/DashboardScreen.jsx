@@ -45,7 +45,7 @@ export function DashboardScreen({ navigation }) {
       <FamilyMenu records={records} selectedRecord={record} />
       {lastStory && <LastStoryCard story={lastStory} />}
       {sessions.length > 0 && <RecentSessions sessions={sessions} today={today} />}
-      <HelpMenu />
+      <HelpMenu child={record?.child} />
     </Screen>
   );
 }

@@ -1,0 +1,17 @@
+import { Button } from '../../../components/shared/Button';
+import { Dialog } from '../../../components/shared/Dialog';
+import { MAX_NOTIFICATION_COUNT } from '../../../domain/reminders';
+
+export function LimitDialog({ isVisible, onDismiss }) {
+  return (
+    <Dialog
+      isVisible={isVisible}
+      onDismiss={onDismiss}
+      imageKey="spots/reminders"
+      title="Too many reminders"
+      message={`Brushwood can schedule ${MAX_NOTIFICATION_COUNT} alerts on one phone. An everyday reminder uses one, and any other uses one for each of its days. Turn one off, or set it to every day.`}
+    >
+      <Button label="OK" onPress={onDismiss} />
+    </Dialog>
+  );
+}
