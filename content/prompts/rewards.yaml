@@ -27,7 +27,6 @@ reward-time-105: Now we brush for one minute and forty five seconds.
 reward-time-120: Now we brush for two whole minutes!
 reward-unlocks: Look at all your new things! Tap one to try it on.
 reward-outfit: Looking good!
-reward-goal-progress: Into the jar!
 reward-goal-full: Your star jar is full! Show your grown-up!
 reward-done: All done! See you next time.
 reward-tab-stickers: Your stickers!

@@ -6,6 +6,11 @@ export function getLevel(xp) {
   return LEVEL_START_XP.filter((startXp) => xp >= startXp).length;
 }
 
+/** Returns the number of completed sessions from 0 XP to the start of `level`. */
+export function countSessionsToLevel(level) {
+  return LEVEL_START_XP[level - 1] / XP_PER_SESSION;
+}
+
 /** Returns the progress toward the next level, or null at the top level. */
 export function getLevelProgress(xp) {
   const level = getLevel(xp);

@@ -1,3 +1,32 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { StarCounter } from '../../../components/shared/CounterPill';
+import { GradientHeader } from '../../../components/shared/GradientHeader';
+import { ScreenSurface } from '../../../components/shared/Screen';
+import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
+import { selectActiveRecord } from '../../../store/slices/familySlice';
+import { BadgeWall } from '../components/badges/BadgeWall';
+import { DressUp } from '../components/dressUp/DressUp';
+import { SectionTabs } from '../components/SectionTabs';
+import { StickerAlbum } from '../components/stickers/StickerAlbum';
+
+const SECTIONS = [
+  { id: 'stickers', label: 'Stickers', imageKey: 'stickers/toadstool', Content: StickerAlbum },
+  { id: 'badges', label: 'Badges', imageKey: 'badges/sessions-100', Content: BadgeWall },
+  { id: 'dress-up', label: 'Dress up', imageKey: 'cosmetics/party-hat-icon', Content: DressUp },
+];
+
 export function RewardsScreen() {
-  return null;
+  const record = useSelector(selectActiveRecord);
+  const [section, setSection] = useState(SECTIONS[0]);
+  useSpokenPrompt(`reward-tab-${section.id}`);
+  return (
+    <ScreenSurface>
+      <GradientHeader title="Rewards" trailing={<StarCounter starCount={record.child.stars} />}>
+        <SectionTabs sections={SECTIONS} selectedSection={section} onSelect={setSection} />
+      </GradientHeader>
+      <section.Content record={record} />
+    </ScreenSurface>
+  );
 }

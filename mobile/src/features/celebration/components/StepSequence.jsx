@@ -1,0 +1,98 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentColumn } from '../../../components/shared/ContentColumn';
+import { IconButton } from '../../../components/shared/IconButton';
+import { StepDots } from '../../../components/shared/StepDots';
+import { useBottomInset } from '../../../hooks/useTabBarInset';
+import { useTimeout } from '../../../hooks/useTimeout';
+import { sizes, spacing } from '../../../theme';
+import { useCuePlayback } from '../hooks/useCuePlayback';
+import { Backdrop } from './effects/Backdrop';
+import { BadgeStep } from './steps/BadgeStep';
+import { GoalStep } from './steps/GoalStep';
+import { LevelStep } from './steps/LevelStep';
+import { SetStep } from './steps/SetStep';
+import { SpitStep } from './steps/SpitStep';
+import { StarsStep } from './steps/StarsStep';
+import { StickerStep } from './steps/StickerStep';
+import { UnlocksStep } from './steps/UnlocksStep';
+
+const STEP_COMPONENTS = {
+  spit: SpitStep,
+  stars: StarsStep,
+  sticker: StickerStep,
+  set: SetStep,
+  badge: BadgeStep,
+  level: LevelStep,
+  unlocks: UnlocksStep,
+  goal: GoalStep,
+};
+
+/**
+ * Plays `steps` in order, then calls `onFinish`. A tap anywhere skips one step. Using a step's own
+ * controls restarts its timeout.
+ */
+export function StepSequence({ steps, outcome, record, onFinish }) {
+  const [stepIndex, setStepIndex] = useState(0);
+  const [interactionCount, setInteractionCount] = useState(0);
+  const insetStyle = {
+    paddingTop: useSafeAreaInsets().top + spacing.sm,
+    paddingBottom: useBottomInset(),
+  };
+  const step = steps[stepIndex];
+  const Step = STEP_COMPONENTS[step.type];
+
+  function advanceStep() {
+    if (stepIndex === steps.length - 1) {
+      onFinish();
+    } else {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useCuePlayback(step.cues);
+  useTimeout(advanceStep, step.durationMs, `${stepIndex}:${interactionCount}`);
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={advanceStep} style={styles.fill}>
+      <Backdrop rarity={step.sticker?.rarity} />
+      <ContentColumn style={[styles.fill, insetStyle]}>
+        <View style={styles.fill}>
+          {steps.length > 1 && (
+            <View style={styles.dots}>
+              <StepDots stepName="Reward" stepCount={steps.length} stepIndex={stepIndex} />
+            </View>
+          )}
+          <Step
+            key={stepIndex}
+            step={step}
+            outcome={outcome}
+            record={record}
+            onInteraction={() => setInteractionCount(interactionCount + 1)}
+          />
+          <IconButton
+            icon="chevron-double-right"
+            label="Skip"
+            onPress={advanceStep}
+            style={styles.skipButton}
+          />
+        </View>
+      </ContentColumn>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dots: {
+    position: 'absolute',
+    alignSelf: 'center',
+    height: sizes.childTarget,
+    justifyContent: 'center',
+  },
+  skipButton: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/shared/AppText';
+import { Illustration } from '../../../components/shared/Illustration';
+import { Row } from '../../../components/shared/Row';
+import { Touchable } from '../../../components/shared/Touchable';
+import { colors, radii, sizes, spacing } from '../../../theme';
+
+export function SectionTabs({ sections, selectedSection, onSelect }) {
+  return (
+    <Row role="tablist" gap={0} style={styles.tabs}>
+      {sections.map((section) => {
+        const isSelected = section === selectedSection;
+        return (
+          <Touchable
+            key={section.id}
+            role="tab"
+            aria-label={section.label}
+            aria-selected={isSelected}
+            onPress={() => onSelect(section)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Illustration imageKey={section.imageKey} size={30} />
+            <AppText
+              variant="labelSmall"
+              color={isSelected ? colors.primary : colors.textOnDark}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
+              {section.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.glassDark },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.childTarget,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  selectedTab: { backgroundColor: colors.card },
+  label: { flexShrink: 1 },
+});

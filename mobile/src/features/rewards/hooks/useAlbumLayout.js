@@ -1,0 +1,30 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { maxFontScales, spacing, textVariants } from '../../../theme';
+import { HEADING_HEIGHT } from '../components/CollectionHeading';
+
+export const TILE_GAP = spacing.ms;
+// Ten stickers and a status card of two cells, which fills the rows of both 3 and 4 columns.
+const CELLS_PER_SET = 12;
+const ART_FRACTION = 0.7;
+const NAME_LINE_COUNT = 2;
+const GEMS_AND_EDGE_HEIGHT = 28;
+
+/** Returns the album's dimensions. They are computed, so that the list can jump to an unmounted set. */
+export function useAlbumLayout() {
+  const { contentWidth, isTablet } = useLayoutSize();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.child);
+  const columnCount = isTablet ? 4 : 3;
+  const tileWidth = Math.floor((contentWidth - 2 * spacing.md + TILE_GAP) / columnCount) - TILE_GAP;
+  const artSize = Math.round(tileWidth * ART_FRACTION);
+  const nameHeight = Math.ceil(NAME_LINE_COUNT * textVariants.tileName.lineHeight * fontScale);
+  const tileHeight = artSize + nameHeight + GEMS_AND_EDGE_HEIGHT;
+  return {
+    artSize,
+    tileWidth,
+    tileHeight,
+    indexHeight: isTablet ? 120 : 76,
+    setHeight: HEADING_HEIGHT + (CELLS_PER_SET / columnCount) * (tileHeight + TILE_GAP),
+  };
+}
