@@ -7,13 +7,13 @@ theme: mountain
 pages:
   - picture: At twilight, at the foot of a purple mountain, Hazel the hedgehog comforts a big, glowing, teary-eyed star that has landed in her cabbage patch.
     sentences:
-      - text: One evening, a star fell into Hazel’s garden.
+      - text: One evening, Hazel found a star in her yard.
         effect: twinkle
-      - text: It landed right on top of the cabbages.
+      - text: It had landed right on top of the cabbages.
         minDurationSec: 90
       - text: It looked up at the sky and sniffed.
         minDurationSec: 120
-      - text: “Don’t worry. I’ll get you home.”
+      - text: “Don’t worry. I’ll get you back up there.”
         speaker: hedgehog
   - picture: Tiny Hazel the hedgehog strains to push the glowing star, twice her size, up a steep mountain path.
     sentences:
@@ -25,10 +25,10 @@ pages:
         minDurationSec: 105
   - picture: High on the path, Hazel the hedgehog wobbles under the star with a stubborn smile. Fern the deer and Dottie the duck reach out to help.
     sentences:
-      - text: Fern the deer and Dottie the duck offered to help.
-      - text: “No, thank you. I’ve got it.”
+      - text: Her friends Fern and Dottie offered to help.
+      - text: “No thanks. I can do it myself.”
         speaker: hedgehog
-      - text: “Are you sure? You are under it.”
+      - text: “But you seem to be underneath it.”
         speaker: duck
         minDurationSec: 75
       - text: “Yes. That is part of the plan.”
@@ -36,7 +36,7 @@ pages:
         minDurationSec: 90
   - picture: Hazel the hedgehog and the star tumble head over heels down the mountain in a trail of sparkles, toward the cabbage patch.
     sentences:
-      - text: She did not have it.
+      - text: She could not.
       - text: Down the mountain they rolled.
         effect: whoosh
       - text: They passed every rock she had just climbed.
@@ -46,12 +46,12 @@ pages:
         effect: bump
   - picture: Among the squashed cabbages, Hazel the hedgehog sits beside the star, which has turned pale and dim, and calls out. Behind her, two ears and a beak poke out of a very small bush.
     sentences:
-      - text: Now the star was losing its light.
+      - text: Now the star was starting to fade.
       - text: Hazel pushed and pulled. It did not move.
         minDurationSec: 75
       - text: She took a breath, and tried something harder.
         minDurationSec: 105
-      - text: “I haven’t got it. Can somebody help?”
+      - text: “I can’t do it myself. Can somebody help?”
         speaker: hedgehog
   - picture: Fern the deer and Dottie the duck spring joyfully out of the very small bush in a shower of leaves. Hazel the hedgehog and the star look amazed.
     sentences:
@@ -59,17 +59,17 @@ pages:
         effect: rustle
       - text: “We thought you’d never ask!”
         speaker: deer
-      - text: “We have been in there for an hour.”
+      - text: “We just happened to be in there.”
         speaker: duck
         minDurationSec: 90
-      - text: “She was standing on my ear.”
+      - text: “For about an hour and a half.”
         speaker: deer
         minDurationSec: 120
   - picture: On the mountaintop, Dottie the duck stands on Fern the deer, and Hazel the hedgehog stands on Dottie, lifting the brightening star into the night sky.
     sentences:
-      - text: Together, they climbed up and lifted the star home.
+      - text: Together, they lifted the star into the sky.
         effect: twinkle
-      - text: Duck stood on deer. Hedgehog stood on duck.
+      - text: They stacked themselves up, three friends high.
         minDurationSec: 75
       - text: “I’m glad the prickly one is on top.”
         speaker: duck
@@ -83,5 +83,5 @@ pages:
       - text: Hazel forgot to let go.
       - text: “Help, please! That’s getting easier.”
         speaker: hedgehog
-      - text: “Don’t worry. We’ve got you.”
+      - text: “We’ve got you, Hazel.”
         speaker: deer

@@ -7,10 +7,10 @@ theme: beach
 pages:
   - picture: On a sunny beach with a striped lighthouse, Bruno the bear proudly sets a flag on a grand sandcastle. A little red crab admires it from beside his bucket.
     sentences:
-      - text: Bruno built the best sand castle on the beach.
+      - text: Bruno had the best sand castle on the beach.
       - text: It had five towers and a guest room.
         minDurationSec: 120
-      - text: A little crab was ready to move in.
+      - text: One little crab had already started packing.
         minDurationSec: 75
   - picture: A wave slides away from a soggy lump of sand with a crooked flag. Bruno the bear stands stiff and frowning, with a tiny gray cloud over his head.
     sentences:
@@ -25,16 +25,16 @@ pages:
         speaker: bear
   - picture: Bruno the bear stomps on the sand and flings his bucket toward the sea. The gray cloud over his head is now as big as he is.
     sentences:
-      - text: Bruno stomped his feet. The cloud grew.
+      - text: He kicked the sand. The cloud got bigger.
         effect: bump
-      - text: He threw his bucket. It grew again.
+      - text: He threw his bucket. Even bigger!
       - text: He told the ocean to go to its room.
         minDurationSec: 75
       - text: The ocean did not go. It just waved.
         minDurationSec: 90
   - picture: Bruno the bear roars under an enormous purple storm cloud that dwarfs the lighthouse. The little crab peeks out, trembling, from under the bucket.
     sentences:
-      - text: Soon the cloud was bigger than the lighthouse.
+      - text: By now, the cloud was taller than the lighthouse.
         minDurationSec: 120
       - text: “I am not mad!”
         speaker: bear
@@ -44,7 +44,7 @@ pages:
         minDurationSec: 105
   - picture: Ripple the otter sits close to a sad Bruno the bear and holds a striped umbrella over them both. Rain pours from the big cloud, and nowhere else.
     sentences:
-      - text: Ripple the otter came over with an umbrella.
+      - text: His friend Ripple came over with an umbrella.
       - text: “Nice cloud. I had one on Monday.”
         speaker: otter
         minDurationSec: 75
@@ -57,7 +57,7 @@ pages:
         minDurationSec: 90
   - picture: Bruno the bear and Ripple the otter blow long, slow breaths up at the cloud. It has shrunk to a small white puff, and the sun is coming out.
     sentences:
-      - text: “That’s okay. Breathe in, and blow out slowly.”
+      - text: “That’s okay. Let’s take some big, slow breaths.”
         speaker: otter
       - text: The cloud got smaller and smaller.
         effect: wind
@@ -65,7 +65,7 @@ pages:
         minDurationSec: 120
   - picture: Under a clear sky, far from the water, Bruno the bear and Ripple the otter finish a new sandcastle. The little crab cheers from the top.
     sentences:
-      - text: Bruno built a new castle, just for the crab.
+      - text: Bruno made another castle, just for the crab.
       - text: This one was a long way from the ocean.
         minDurationSec: 120
       - text: “I’m sorry about the thunder, little crab.”
@@ -75,9 +75,9 @@ pages:
     sentences:
       - text: One tower fell. The crab got a tiny cloud.
         effect: bump
-      - text: It stomped every one of its feet.
+      - text: It began stomping all of its feet.
         minDurationSec: 90
       - text: For a crab, that takes a while.
         minDurationSec: 105
-      - text: “I know, friend. Breathe with me.”
+      - text: “I know the feeling. Let’s breathe.”
         speaker: bear

@@ -7,8 +7,8 @@ theme: night
 pages:
   - picture: Clover the rabbit clutches a glowing lantern and tiptoes, wide-eyed, into a dark blue forest. Far down the winding path shines the window of her stump house.
     sentences:
-      - text: Clover had to walk home, and the woods were dark.
-      - text: They had not been dark this morning.
+      - text: Clover had to walk home, and the forest was dark.
+      - text: It had not been dark this morning.
         minDurationSec: 90
       - text: She held her little lantern very tight.
         minDurationSec: 105
@@ -19,66 +19,66 @@ pages:
       - text: Some fireflies came blinking through the trees.
         minDurationSec: 120
         effect: twinkle
-      - text: Then she saw a monster with big, round ears!
+      - text: Suddenly, she saw a monster. Its ears were round!
         effect: rustle
       - text: It was taller than ten rabbits in a pile.
         minDurationSec: 75
   - picture: Clover the rabbit dives behind a fallen log with her lantern and finds little Milo the mouse already hiding there.
     sentences:
-      - text: She hid behind a log. So did Milo the mouse.
+      - text: She ran to hide, but Milo was already there.
         effect: whoosh
-      - text: “Excuse me, you are sitting on my foot.”
+      - text: “Excuse me, but you’re sitting on me.”
         speaker: mouse
         minDurationSec: 90
-      - text: “I saw a monster with long ears!”
+      - text: “There’s a monster with long ears!”
         speaker: mouse
-      - text: “And a horrible, fluffy little tail!”
+      - text: “And it has a terrible, fluffy little tail!”
         speaker: mouse
         minDurationSec: 105
   - picture: Close up behind the log, Milo the mouse and Clover the rabbit stare at each other in the lantern light. His thought bubble holds a long-eared shadow, and hers a round-eared one.
     sentences:
-      - text: “My monster had round ears.”
+      - text: “My monster’s ears were round.”
         speaker: rabbit
-      - text: Milo scratched his big, round ears.
+      - text: Milo scratched his own round ears.
         minDurationSec: 75
       - text: Clover pulled on her long ears and thought.
         minDurationSec: 120
-      - text: “Oh no. Two monsters!”
+      - text: “Then there must be two monsters!”
         speaker: mouse
   - picture: Clover the rabbit has set her lantern on the log. Worried but kind, she takes the hand of Milo the mouse, who has a tear on his cheek.
     sentences:
-      - text: “I guess we live behind this log now.”
+      - text: “I guess we just live here now.”
         speaker: mouse
         minDurationSec: 90
-      - text: Milo began to cry. Clover was scared, too.
+      - text: Milo began to cry. Clover was just as scared.
       - text: Her knees were scared. Her nose was scared.
         minDurationSec: 105
       - text: But she set down her lantern and took his hand.
-      - text: “We can be scared and still go look.”
+      - text: “Come on. We can be scared together.”
         speaker: rabbit
         minDurationSec: 75
   - picture: Clover the rabbit and Milo the mouse stand hand in hand, the lantern glowing behind them. On the big rock tower two shadows, one long-eared and one round-eared, also hand in hand.
     sentences:
       - text: They took one very small step together.
         minDurationSec: 120
-      - text: There stood the two monsters.
+      - text: And there were the monsters.
       - text: They were holding hands.
         effect: twinkle
   - picture: Clover the rabbit waves and Milo the mouse dances, both laughing among the fireflies. Their giant shadows on the rock wave and dance, too.
     sentences:
-      - text: Clover waved. One monster waved back.
-      - text: “Look, those are our shadows!”
+      - text: Clover waved. So did her monster.
+      - text: “Those are our shadows!”
         speaker: rabbit
-      - text: “I had no idea I was so tall!”
+      - text: “I had no idea I was enormous!”
         speaker: mouse
         minDurationSec: 75
       - text: Milo made his monster do a little dance.
         minDurationSec: 105
   - picture: Clover the rabbit hangs her lantern by the round door of her cozy stump house while Milo the mouse yawns. Their two shadows rest side by side on its wall.
     sentences:
-      - text: So all four walked home.
+      - text: So all four went home together.
       - text: Fireflies led the way to her stump house.
         minDurationSec: 120
       - text: Two of them were too tall to come in.
         minDurationSec: 90
-      - text: Clover left a light on, for the monsters.
+      - text: Clover left the light on for the monsters.

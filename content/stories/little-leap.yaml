@@ -21,17 +21,17 @@ pages:
         effect: boing
       - text: He went up a little, and down a lot.
         minDurationSec: 120
-      - text: Well, did he make it?
+      - text: Did he get there?
         effect: splash
       - text: “Not yet. Just wet.”
         speaker: frog
   - picture: Back on his stone, Pip the frog proudly holds out two green leaves like wings. A blue dragonfly hovers beside him.
     sentences:
-      - text: A dragonfly flew by, so Pip made wings out of leaves.
+      - text: He saw a dragonfly, and made some wings out of leaves.
       - text: “Of course! I forgot to have wings!”
         speaker: frog
         minDurationSec: 75
-      - text: The dragonfly did not want to watch.
+      - text: Nobody in the pond could bear to look.
         minDurationSec: 120
   - picture: Pip the frog sits up to his chin in the pond, halfway to the big lily pad, with one soggy leaf on his head. A goldfish and the dragonfly stare at him.
     sentences:
@@ -41,7 +41,7 @@ pages:
         minDurationSec: 90
       - text: He just missed a very surprised goldfish.
         minDurationSec: 105
-      - text: Well, did he make it?
+      - text: Did he get there?
         effect: splash
       - text: “Not yet. Just wet.”
         speaker: frog
@@ -53,14 +53,14 @@ pages:
       - text: “Nobody expects a rock to jump.”
         speaker: frog
         minDurationSec: 105
-      - text: Pip almost quit, until a goldfish tickled his toes.
+      - text: Pip almost gave up, until a goldfish tickled his feet.
       - text: “Hey, I can kick!”
         speaker: frog
   - picture: Pip the frog splashes down just short of the big lily pad, grinning, with one hand almost touching its edge. The goldfish leaps for joy.
     sentences:
-      - text: The goldfish moved well out of the way.
+      - text: The goldfish moved to a safe distance.
         minDurationSec: 120
-      - text: One, two, three, and kick! Did he make it?
+      - text: One, two, three, and kick! Did he get there?
         effect: splash
       - text: “Not yet. Just wet.”
         speaker: frog
@@ -77,7 +77,7 @@ pages:
         minDurationSec: 75
       - text: Over every place he had ever splashed!
         minDurationSec: 105
-      - text: Well, did he make it?
+      - text: Did he get there?
       - text: “You bet! Not wet!”
         speaker: frog
   - picture: Pip the frog cannonballs off the big lily pad into the sparkling pond, laughing, as the goldfish and the dragonfly play in the splash.

@@ -8,15 +8,15 @@ pages:
   - picture: Pebble the penguin stands proudly on a snowy hill, bundled in a rainbow-striped scarf so long that it loops away across the whole hillside.
     sentences:
       - text: Now, Pebble’s scarf was long and fine.
-      - text: “And every bit of it is mine!”
+      - text: “And every inch of it is mine!”
         speaker: penguin
-      - text: It warmed his nose. It warmed his toes.
+      - text: It tucked him in from tail to chin.
         minDurationSec: 75
-      - text: It swept the floor. It blocked the door.
+      - text: It stretched a mile, in splendid style.
         minDurationSec: 105
   - picture: Willow the cat and Dottie the duck shiver in the falling snow and reach toward the scarf. Pebble the penguin hugs it tight and turns up his beak.
     sentences:
-      - text: Two chilly friends came through the snow.
+      - text: His friends were freezing in the snow.
         effect: wind
       - text: They asked to share, but he said no.
       - text: “Oh, pretty please, before we freeze?”
@@ -28,7 +28,7 @@ pages:
   - picture: Pebble the penguin zooms down the snowy hill on a red sled, his long scarf streaming behind him. A snowman with stick arms stands just ahead.
     sentences:
       - text: He jumped aboard his shiny sled.
-      - text: And down the snowy hill he sped.
+      - text: And down the icy slope he sped.
         effect: whoosh
       - text: “Look out below! Just watch me go!”
         speaker: penguin
@@ -46,7 +46,7 @@ pages:
         minDurationSec: 105
   - picture: At the bottom of the hill, Pebble the penguin is stuck in a big snowball, shivering, with no scarf. Only his head and feet poke out, and the red sled lies tipped over nearby.
     sentences:
-      - text: He tumbled down and bounced and rolled.
+      - text: He landed with a bump, and rolled.
         effect: bump
       - text: “So this is what they meant by cold!”
         speaker: penguin

@@ -7,10 +7,10 @@ theme: mystery
 pages:
   - picture: In her cozy kitchen, Poppy the panda stares in dismay at an empty berry basket. An empty pie crust and a rolling pin wait on the table.
     sentences:
-      - text: Poppy wanted to bake a pie, but her basket was empty.
+      - text: When Poppy went to make a pie, her basket was empty.
       - text: She looked again. It was still empty.
         minDurationSec: 120
-      - text: A pie with no berries is just a hat.
+      - text: Without berries, a pie is just a hat.
         minDurationSec: 90
       - text: “Who ate all my blueberries?”
         speaker: panda
@@ -26,11 +26,11 @@ pages:
         minDurationSec: 105
   - picture: Olive the owl, one wing behind her back, peers through her magnifying glass at blue paw prints on the kitchen floor. They lead to a curtain with a striped tail poking out.
     sentences:
-      - text: There were little blue footprints on the floor.
+      - text: The floor was covered with tiny blue footprints.
       - text: “A clue? Really? I mean, of course!”
         speaker: owl
         minDurationSec: 75
-      - text: Olive followed them to the curtains.
+      - text: The detective followed them to the curtains.
         effect: rustle
       - text: The curtains had a long, striped tail.
         minDurationSec: 105
@@ -47,7 +47,7 @@ pages:
         minDurationSec: 120
   - picture: Close up, Ziggy the raccoon holds his tummy with a blue paw and sadly owns up to Poppy the panda. His speech bubble holds three blueberries.
     sentences:
-      - text: But the lie felt heavy in his tummy.
+      - text: But the lie made his stomach feel heavy.
       - text: It felt like he had swallowed a boot.
         minDurationSec: 105
       - text: “I ate three. I’m sorry.”
@@ -56,7 +56,7 @@ pages:
     sentences:
       - text: “Thank you for telling me. But I had twenty.”
         speaker: panda
-      - text: Ziggy counted on his fingers, then his toes.
+      - text: Ziggy counted on his fingers and toes.
         minDurationSec: 90
       - text: The detective got very quiet.
       - text: She took a great interest in the ceiling.
@@ -65,9 +65,9 @@ pages:
         minDurationSec: 75
   - picture: Olive the owl sheepishly holds out her hidden wing, which drips with blue juice. Poppy the panda and Ziggy the raccoon gape at it.
     sentences:
-      - text: If Ziggy could say it, so could she.
+      - text: But if Ziggy could say it, so could she.
         minDurationSec: 90
-      - text: Olive held out one very blue wing.
+      - text: Slowly, Olive held out one blue wing.
       - text: “I ate seventeen. I’m sorry. Case closed.”
         speaker: owl
       - text: “Wow. She really is a good detective.”
@@ -75,7 +75,7 @@ pages:
         minDurationSec: 75
   - picture: Poppy the panda, Olive the owl and Ziggy the raccoon laugh around a blueberry pie, all three with blue mouths. The basket beside them is full again.
     sentences:
-      - text: They picked more berries, and the pie turned everyone blue.
+      - text: They picked some more, and the pie turned everyone blue.
         effect: twinkle
       - text: “Who took the last piece? I did!”
         speaker: panda

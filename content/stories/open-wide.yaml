@@ -7,10 +7,10 @@ theme: river
 pages:
   - picture: On a riverbank, Sunny the lion opens his mouth wide and lets out a roar by accident. The gust sends leaves and a surprised Dottie the duck sailing through the air.
     sentences:
-      - text: Whenever Sunny the lion opened wide, a roar fell out.
+      - text: Every time Sunny opened wide, a giant roar came out.
       - text: It had happened twice at the library.
         minDurationSec: 105
-      - text: Once, he yawned and a duck blew away.
+      - text: Last week, he blew a duck across the river.
         minDurationSec: 75
         effect: whoosh
       - text: Luckily, she was going that way.
@@ -26,7 +26,7 @@ pages:
     sentences:
       - text: Doctor Timber had a chair that went up, down, and back.
         effect: boing
-      - text: Sunny tried it four times, to be sure.
+      - text: Sunny tried it four times, just to be sure.
         minDurationSec: 75
       - text: It was hard not to shout for joy.
         minDurationSec: 120
@@ -37,8 +37,8 @@ pages:
       - text: “Look, I will go first. One, two!”
         speaker: beaver
         minDurationSec: 90
-      - text: Sunny politely shook his head.
-      - text: He could feel the roar tickling his nose.
+      - text: But Sunny politely shook his head.
+      - text: He could feel a big one coming.
         minDurationSec: 105
   - picture: Sunny the lion leans over and whispers behind his paw. Doctor Timber the beaver listens kindly and takes hold of the arm of the chair.
     sentences:
@@ -49,21 +49,21 @@ pages:
         speaker: lion
       - text: “Thanks for telling me. I’ll hold on tight.”
         speaker: beaver
-      - text: So Sunny opened a little, and then a lot.
+      - text: He opened up a little, and then a lot.
         minDurationSec: 120
   - picture: Sunny the lion happily roars in the chair, showing his clean white teeth, as towels fly everywhere. Doctor Timber the beaver streams sideways like a flag, holding on with one paw and calmly peering in with his tiny mirror.
     sentences:
-      - text: What a roar! Towels flew. The river ran backward.
+      - text: The roar sent every towel flying!
         effect: wind
-      - text: Far away, a duck held on to a tree.
+      - text: Across the river, the duck grabbed a tree.
         minDurationSec: 90
-      - text: Doctor Timber just smiled and kept counting.
+      - text: The dentist just smiled and went on counting.
         minDurationSec: 105
   - picture: In the towel-strewn clinic, Doctor Timber the beaver cheers with a towel on his head and the tiny mirror in his paw. Sunny the lion grins a proud, sparkling grin.
     sentences:
       - text: “Best view I ever had! I counted every tooth.”
         speaker: beaver
-      - text: “You should try getting a clam to open.”
+      - text: “My last patient was a clam.”
         speaker: beaver
         minDurationSec: 75
       - text: “That was it? But that was fun!”

@@ -10,20 +10,20 @@ pages:
       - text: Willow the cat had a new yellow kite.
       - text: She had made it all by herself.
         minDurationSec: 105
-      - text: “Hold this, Juniper. Don’t fly it.”
+      - text: “Hold this, Juniper. But no flying.”
         speaker: cat
       - text: Then she went to get the sandwiches.
         minDurationSec: 120
   - picture: Juniper the fox holds the kite string and gasps. High above her, a sail of the windmill pokes right through the yellow kite.
     sentences:
-      - text: But it was such a perfect wind.
+      - text: But the wind was absolutely perfect.
         minDurationSec: 90
         effect: wind
-      - text: Juniper flew it.
+      - text: Juniper did a little flying.
         effect: whoosh
       - text: It was wonderful for about six seconds.
         minDurationSec: 75
-      - text: Then the windmill tore a hole right through it.
+      - text: The windmill ripped a big hole in the middle.
         effect: bump
   - picture: Juniper the fox holds up the torn kite and grins nervously through the big hole in its middle. Willow the cat stares in shock.
     sentences:
@@ -33,12 +33,12 @@ pages:
       - text: “And anyway, the windmill started it.”
         speaker: fox
         minDurationSec: 75
-      - text: “Have you ever thought about getting a ball?”
+      - text: “Have you ever thought about playing soccer?”
         speaker: fox
         minDurationSec: 105
   - picture: Willow the cat walks away through the tulips in tears, carrying her torn kite. Far behind her, Juniper the fox stands alone by the windmill.
     sentences:
-      - text: Willow picked up her kite and walked away.
+      - text: Willow just took her kite and walked away.
       - text: Her tail dragged behind her through the flowers.
         minDurationSec: 90
       - text: She did not even take her sandwich.
@@ -54,12 +54,12 @@ pages:
         minDurationSec: 90
   - picture: Under a blossoming tree, Juniper the fox stands with a paw on her heart and her blanket under her arm. Willow the cat sits with the torn kite and pats the grass beside her.
     sentences:
-      - text: So she found Willow.
+      - text: So she went to find Willow.
       - text: “I broke your kite. I’m sorry.”
         speaker: fox
       - text: It was a small word, once it was out.
         minDurationSec: 105
-      - text: “I’m still sad. But come sit down.”
+      - text: “I’m still sad. But you can stay.”
         speaker: cat
   - picture: Juniper the fox snips squares from her checked blanket while Willow the cat sews them over the hole in the yellow kite.
     sentences:
@@ -72,9 +72,9 @@ pages:
         minDurationSec: 90
   - picture: Willow the cat and Juniper the fox fly the patchwork kite together over the flower fields, far from the windmill. A sunbeam shines through one tiny square window in the kite.
     sentences:
-      - text: Willow’s kite flew higher than ever.
+      - text: Willow’s kite went higher than ever.
         effect: wind
-      - text: They stayed far away from the windmill.
+      - text: This time, the windmill was not invited.
         minDurationSec: 105
       - text: A spot of sunshine danced on the grass.
         minDurationSec: 120

@@ -7,8 +7,8 @@ theme: garden
 pages:
   - picture: In a sunny garden with a brick wall, Biscuit the dog points firmly at a big striped seed in a little hole. A watering can stands beside him.
     sentences:
-      - text: Biscuit the dog planted a seed in the garden.
-      - text: He picked a sunny spot by the wall.
+      - text: One morning, Biscuit planted a seed in the garden.
+      - text: He picked a sunny spot next to the wall.
         minDurationSec: 120
       - text: “Sit. Stay. Now be a flower!”
         speaker: dog
