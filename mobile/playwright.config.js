@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { browserOptions } from './e2e/support/browserOptions';
 
 const PREVIEW_PORT = 8091;
+const API_PORT = '8092';
 const SCREEN_SIZES = [
   { width: 360, height: 640, safeAreaInsets: { top: 24, bottom: 16 } },
   { width: 390, height: 844, safeAreaInsets: { top: 47, bottom: 34 } },
@@ -11,9 +12,16 @@ const SCREEN_SIZES = [
 
 const webServers = [
   {
+    command: 'node ../scripts/runPython.js backend dev --temporary-database',
+    url: `http://127.0.0.1:${API_PORT}/health`,
+    env: { API_PORT },
+    // The API drops its database on SIGTERM. Playwright's default is SIGKILL.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
+  },
+  {
     command: `expo export --platform web --output-dir dist dev && expo serve --port ${PREVIEW_PORT} dev`,
     port: PREVIEW_PORT,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: { API_PORT, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
     timeout: 600_000,
   },
 ];

@@ -3,6 +3,7 @@ import { StepperTimePicker } from '../dev/StepperTimePicker';
 import { createAudio } from '../src/services/audio/createAudio';
 import { systemClock } from '../src/services/clock';
 import { buildStorageEntries } from './factories';
+import { createFakeBilling } from './fakeBilling';
 import { createFakeStorage } from './fakeStorage';
 import { createSeededRandom } from './seededRandom';
 
@@ -14,6 +15,7 @@ export function createTestServices({ records, settings, entitlement, ...serviceO
   return {
     storage: createFakeStorage(buildStorageEntries({ records, settings, entitlement })),
     audio: createAudio(),
+    billing: createFakeBilling(),
     clock: systemClock,
     random: createSeededRandom(),
     notifier: createFakeNotifier({ status: 'granted' }),

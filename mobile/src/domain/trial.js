@@ -19,3 +19,14 @@ export function consumeFreeSession(entitlement, session) {
   }
   return { ...entitlement, freeSessionsUsed: entitlement.freeSessionsUsed + 1 };
 }
+
+/** Returns why a family that once paid is locked: 'expired' or 'refused'. Otherwise returns null. */
+export function getLapseReason(entitlement, nowMs) {
+  if (hasUnlimitedAccess(entitlement, nowMs)) {
+    return null;
+  }
+  if (entitlement.kind === 'yearly') {
+    return 'expired';
+  }
+  return entitlement.purchases.length > 0 ? 'refused' : null;
+}

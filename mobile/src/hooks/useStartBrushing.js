@@ -10,10 +10,7 @@ export function useStartBrushing() {
   const store = useStore();
   return function startBrushing(mode, contentId = null) {
     store.dispatch(readClock());
-    if (selectCanStartSession(store.getState())) {
-      navigation.navigate('Brushing', { mode, contentId });
-    } else {
-      navigation.navigate('Paywall');
-    }
+    const routeName = selectCanStartSession(store.getState()) ? 'Brushing' : 'Paywall';
+    navigation.navigate(routeName, { mode, contentId });
   };
 }

@@ -1,5 +1,6 @@
 import { useClockRefresh } from '../features/launch/hooks/useClockRefresh';
 import { useVolumeSetting } from '../features/launch/hooks/useVolumeSetting';
+import { useBillingConnection } from '../features/purchase/hooks/useBillingConnection';
 import { useNotificationSchedule } from '../features/reminders/hooks/useNotificationSchedule';
 import { useNotificationTaps } from '../features/reminders/hooks/useNotificationTaps';
 
@@ -9,5 +10,6 @@ export function AppEffects() {
   useVolumeSetting();
   useNotificationSchedule();
   useNotificationTaps();
+  useBillingConnection();
   return null;
 }

@@ -12,10 +12,12 @@ import { DashboardScreen } from '../features/parent/screens/DashboardScreen';
 import { ChildEditorScreen } from '../features/profiles/screens/ChildEditorScreen';
 import { ChildrenScreen } from '../features/profiles/screens/ChildrenScreen';
 import { ProfileRecoveryScreen } from '../features/profiles/screens/ProfileRecoveryScreen';
+import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
 import { ReminderEditorScreen } from '../features/reminders/screens/ReminderEditorScreen';
 import { RemindersScreen } from '../features/reminders/screens/RemindersScreen';
 import { EraseDataScreen } from '../features/settings/screens/EraseDataScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { StarGoalScreen } from '../features/starGoal/screens/StarGoalScreen';
 import { maxFontScales } from '../theme';
 import { useStackOptions } from './useStackOptions';
 
@@ -31,6 +33,7 @@ export function ParentNavigator() {
           <Stack.Screen name="Dashboard" component={DashboardScreen} />
           <Stack.Screen name="Children" component={ChildrenScreen} />
           <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+          <Stack.Screen name="StarGoal" component={StarGoalScreen} />
           <Stack.Screen name="ProfileRecovery" component={ProfileRecoveryScreen} />
           <Stack.Screen name="MirrorPermission" component={MirrorPermissionScreen} />
           <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
@@ -42,6 +45,7 @@ export function ParentNavigator() {
           <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
           <Stack.Screen name="Terms" component={TermsScreen} />
+          <Stack.Screen name="Purchase" component={PurchaseScreen} />
         </Stack.Navigator>
       </MaxFontScaleContext>
     </ParentGate>

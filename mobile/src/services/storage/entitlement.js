@@ -3,11 +3,21 @@ import { z } from 'zod';
 import { ENTITLEMENT_KEY } from './keys';
 import { readRecordOrDefault, writeRecord } from './records';
 
+const purchaseSchema = z.object({
+  id: z.string(),
+  productId: z.string(),
+  token: z.string(),
+  status: z.enum(['provisional', 'active', 'expired', 'refused']),
+  expiresAt: z.int().nullable(),
+  storeExpiresAt: z.int(),
+});
+
 const entitlementSchema = z.object({
   kind: z.enum(['none', 'lifetime', 'yearly']),
   expiresAt: z.int().nullable(),
   lastVerifiedAt: z.int(),
   freeSessionsUsed: z.int().nonnegative(),
+  purchases: z.array(purchaseSchema).default([]),
 });
 
 export const DEFAULT_ENTITLEMENT = {
@@ -15,6 +25,7 @@ export const DEFAULT_ENTITLEMENT = {
   expiresAt: null,
   lastVerifiedAt: 0,
   freeSessionsUsed: 0,
+  purchases: [],
 };
 
 export function readEntitlement(storage) {

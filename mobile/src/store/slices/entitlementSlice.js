@@ -1,6 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { canStartSession, countFreeSessionsLeft, hasUnlimitedAccess } from '../../domain/trial';
+import {
+  canStartSession,
+  countFreeSessionsLeft,
+  getLapseReason,
+  hasUnlimitedAccess,
+} from '../../domain/trial';
 import { DEFAULT_ENTITLEMENT, writeEntitlement } from '../../services/storage/entitlement';
 import { deletionCommitted, storageLoaded } from '../actions';
 import { runWrite } from '../runWrite';
@@ -26,6 +31,7 @@ export const selectHasUnlimitedAccess = (state) =>
   hasUnlimitedAccess(state.entitlement, selectNowMs(state));
 export const selectCanStartSession = (state) =>
   canStartSession(state.entitlement, selectNowMs(state));
+export const selectLapseReason = (state) => getLapseReason(state.entitlement, selectNowMs(state));
 
 /** Saves `getNextEntitlement(entitlement)`, unless it returns the same object. */
 export function updateEntitlement(getNextEntitlement) {
@@ -37,4 +43,12 @@ export function updateEntitlement(getNextEntitlement) {
       dispatch(entitlementSlice.actions.entitlementSaved(nextEntitlement));
     }
   });
+}
+
+/** Billing and the free-session count share one storage key, so Billing writes through `store`. */
+export function createEntitlementCache(store) {
+  return {
+    read: () => selectEntitlement(store.getState()),
+    update: (getNextEntitlement) => store.dispatch(updateEntitlement(getNextEntitlement)),
+  };
 }

@@ -1,0 +1,2 @@
+paywall-locked: This gate is for grown-ups. You can still visit your stickers and your buddy.
+paywall-unlocked: The gate is open! Time to brush!

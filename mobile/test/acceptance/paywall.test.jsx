@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBilling } from '../../src/services/billing/createBilling';
+import { buildRecord } from '../factories';
+import { fakeAudio } from '../fakeAudio';
+import { API_URL, installFakeServer, setConnected } from '../fakeNetwork';
+import { buildStorePurchase, createFakeStoreAdapter } from '../fakeStoreAdapter';
+import { finishGetReady, openHome, openMode, passGate, startSession } from '../flows';
+import { advanceTime, changeAppState, pressButton, renderApp } from '../renderApp';
+
+const USED_TRIAL = { entitlement: { freeSessionsUsed: 5 } };
+
+async function openPaywall(options) {
+  await renderApp({ ...USED_TRIAL, ...options });
+  await openHome();
+  await openMode('Fun Mode');
+  await pressButton('Start');
+}
+
+function createRealBilling(storeAdapter) {
+  setConnected(true);
+  installFakeServer();
+  return createBilling(storeAdapter, API_URL);
+}
+
+test('check 9: Start shows the paywall after 5 free sessions and works after a purchase', async () => {
+  await openPaywall();
+  expect(screen.getByRole('heading', { name: 'This gate is for grown-ups' })).toBeOnTheScreen();
+
+  await pressButton('Ask a grown-up');
+  await passGate();
+  await pressButton('Unlock for £34.99');
+  await pressButton('Done');
+  await pressButton('Start');
+  await finishGetReady();
+  await advanceTime(500);
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(fakeAudio.playedKeys).toContain('effects/music-fun');
+});
+
+test('check 10: a lifetime purchase starts a session in airplane mode with no prompt', async () => {
+  const storeAdapter = createFakeStoreAdapter([buildStorePurchase('lifetime')]);
+  const app = await renderApp({ ...USED_TRIAL, billing: createRealBilling(storeAdapter) });
+  setConnected(false);
+  storeAdapter.purchases = [];
+  await app.restartApp();
+  await openHome();
+  await startSession('Fun Mode');
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('a purchase approved in the background opens the paywall on foreground', async () => {
+  const storeAdapter = createFakeStoreAdapter();
+  await openPaywall({ billing: createRealBilling(storeAdapter) });
+  storeAdapter.purchases = [buildStorePurchase('yearly')];
+  await changeAppState('active');
+
+  expect(screen.getByRole('heading', { name: 'The gate is open!' })).toBeOnTheScreen();
+});
+
+test('the paywall is spoken and mentions no price or buying', async () => {
+  await openPaywall();
+  expect(fakeAudio.playedKeys).toContain('prompts/paywall-locked');
+  expect(screen.queryByText(/£|buy|pay|subscribe/i)).toBeNull();
+});
+
+test.each(['Rewards', 'Buddy'])('the paywall leads to the %s tab', async (name) => {
+  await openPaywall();
+  await pressButton(name);
+  expect(screen.getByRole('tab', { name })).toBeSelected();
+});
+
+test('the paywall leads to heard stories', async () => {
+  const heardIds = { ...buildRecord().heardIds, story: ['lantern-walk'] };
+  await openPaywall({ records: [buildRecord({ heardIds })] });
+  await pressButton('Stories');
+  expect(screen.getByRole('button', { name: /as a bedtime book$/ })).toBeOnTheScreen();
+});
