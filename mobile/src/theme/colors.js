@@ -46,6 +46,7 @@ export const gradients = {
   night: [colors.night, colors.primaryDark],
   mint: [colors.mint, colors.mintLight],
   gold: ['#FFDC66', colors.gold],
+  pink: ['#FF9DBE', colors.pink],
   danger: ['#CF2453', colors.danger],
   card: [colors.card, colors.card],
 };
@@ -68,7 +69,7 @@ export const celebrationGradients = {
   common: ['#00514F', colors.mintDark],
   rare: ['#123A8C', colors.skyDark],
   epic: [colors.night, '#8A1FDB'],
-  legendary: ['#5C0F52', '#B8430A'],
+  legendary: ['#8A1391', '#D01F6B', '#CC4300'],
 };
 
 export const mouthColors = {
