@@ -1,8 +1,29 @@
+import { z } from 'zod';
+
+import { TREATS } from '../catalog/rewards';
 import { sumNumbers } from './numbers';
 import { STARS_PER_SESSION } from './stars';
+import { createTextLineSchema } from './text';
+
+const SLOTS_PER_DAY = 2;
+
+/** The fields that a parent edits. The form and stored records share these rules. */
+export const starGoalFieldsSchema = z.strictObject({
+  treatId: z.enum(TREATS.map(({ id }) => id)),
+  title: createTextLineSchema({ maxLength: 30, blankMessage: 'Enter the treat.' }),
+  targetStars: z.int().positive(),
+});
 
 export function countGoalStars(goal) {
-  return sumNumbers(Object.values(goal.starsBySlot));
+  return Math.min(sumNumbers(Object.values(goal.starsBySlot)), goal.targetStars);
+}
+
+export function formatGoalProgress(goal) {
+  return `${countGoalStars(goal)} of ${goal.targetStars} stars`;
+}
+
+export function countDaysToFill(targetStars) {
+  return Math.ceil(targetStars / (STARS_PER_SESSION * SLOTS_PER_DAY));
 }
 
 export function isGoalReached(goal) {

@@ -37,7 +37,7 @@ export function CompanionStage({ backgroundId, header, message, renderAvatar, ch
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, gap: spacing.sm, paddingBottom: radii.sheet + spacing.xs },
+  column: { flex: 1, gap: spacing.sm, paddingBottom: radii.sheet + spacing.md },
   ground: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   bubble: {
     position: 'absolute',

@@ -12,7 +12,7 @@ export function DiscardChangesDialog({ hasChanges, isSavedRef }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef.current) {
+    if (isSavedRef?.current) {
       navigation.dispatch(data.action);
     } else {
       setBlockedAction(data.action);

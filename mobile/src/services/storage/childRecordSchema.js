@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { BADGES, STICKERS, TREATS } from '../../catalog/rewards';
+import { BADGES, STICKERS } from '../../catalog/rewards';
 import { BACKGROUNDS, COSMETICS, UNLOCKABLES } from '../../catalog/unlockables';
 import { childProfileSchema } from '../../domain/childProfile';
 import { METER_MAX } from '../../domain/companion';
 import { MAX_LEVEL } from '../../domain/levels';
 import { reminderSchema } from '../../domain/reminders';
 import { MODES } from '../../domain/session';
+import { starGoalFieldsSchema } from '../../domain/starGoal';
 
 // Objects are strict: dropping a field that a newer release wrote would lose it at the next write.
 const count = z.int().nonnegative();
@@ -68,12 +69,7 @@ const unlockSchema = z.strictObject({
   unlockedAt: timestamp,
 });
 
-const starGoalSchema = z.strictObject({
-  treatId: createIdSchema(TREATS),
-  title: z.string(),
-  targetStars: z.int().positive(),
-  starsBySlot: z.record(z.string(), count),
-});
+const starGoalSchema = starGoalFieldsSchema.extend({ starsBySlot: z.record(z.string(), count) });
 
 export const childRecordSchema = z.strictObject({
   child: childSchema,

@@ -28,7 +28,7 @@ function getGreeting(name, { isAsleep, isSlotDone }) {
 }
 
 export function HomeScreen({ navigation }) {
-  const { child, recentSessions } = useSelector(selectActiveRecord);
+  const { child, recentSessions, starGoal } = useSelector(selectActiveRecord);
   const nowMs = useSelector(selectNowMs);
   const today = useSelector(selectToday);
   const completedSlots = listCompletedSlots(recentSessions, today);
@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }) {
         message={greeting.text}
         renderAvatar={(size) => <Companion child={child} size={size} />}
       >
-        <HomeStarGoal />
+        {starGoal && <HomeStarGoal childId={child.id} goal={starGoal} />}
       </CompanionStage>
       <BottomPanel hasTabBar>
         <SlotTicks completedSlots={completedSlots} />
