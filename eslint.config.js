@@ -55,7 +55,7 @@ const IMPORT_ZONES = [
 const NETWORK_MESSAGE = 'Only src/services/api may use the network.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_IMPORTS = { group: ['axios', 'axios/*', 'expo/fetch'], message: NETWORK_MESSAGE };
-const TEST_FILES = ['**/*.test.{js,jsx}'];
+const TEST_FILES = ['**/*.test{,.ios,.android}.{js,jsx}'];
 
 module.exports = defineConfig([
   globalIgnores([

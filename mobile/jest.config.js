@@ -6,7 +6,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/setup/environment.js',
-    testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
+    testMatch: ['<rootDir>/**/*.test.{js,jsx}', `<rootDir>/**/*.test.${platform}.{js,jsx}`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/installFakes.js'],
     transform: { '\\.(m4a|webp)$': '<rootDir>/test/setup/assetTransformer.js' },

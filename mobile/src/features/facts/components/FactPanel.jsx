@@ -19,7 +19,7 @@ export function FactPanel({ plan }) {
   const categoryName = getCategory(categoryId).name;
   const caption = (
     <PopIn key={id} initialScale={0.95}>
-      <AppText testID="fact-text" variant={useCaptionVariant()} align="center">
+      <AppText variant={useCaptionVariant()} align="center">
         {text}
       </AppText>
     </PopIn>

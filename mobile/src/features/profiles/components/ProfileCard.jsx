@@ -4,20 +4,26 @@ import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/shared/AppText';
 import { ChildAvatar } from '../../../components/shared/Avatar';
-import { CoverIllustration, Illustration } from '../../../components/shared/Illustration';
+import { Illustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { Touchable } from '../../../components/shared/Touchable';
 import { getDisplayedStreak } from '../../../domain/streak';
 import { selectToday } from '../../../store/slices/clockSlice';
 import { colors, radii, shadows, spacing } from '../../../theme';
 
-export function ProfileCard({ child, pictureSize, onPress }) {
+const TINTS = [colors.skyTint, colors.goldTint, colors.mintTint, colors.pinkTint];
+
+export function ProfileCard({ child, index, pictureSize, onPress }) {
   const streakText = `${getDisplayedStreak(child, useSelector(selectToday))} day streak`;
   const isFocused = useIsFocused();
   return (
     <Touchable aria-label={`${child.name}, ${streakText}`} onPress={onPress} style={styles.card}>
-      <View style={[styles.picture, { height: pictureSize }]}>
-        <CoverIllustration imageKey={`backgrounds/${child.backgroundId}`} />
+      <View
+        style={[
+          styles.picture,
+          { height: pictureSize, backgroundColor: TINTS[index % TINTS.length] },
+        ]}
+      >
         <ChildAvatar child={child} size={pictureSize * 0.96} isAnimated={isFocused} />
       </View>
       <View style={styles.details}>

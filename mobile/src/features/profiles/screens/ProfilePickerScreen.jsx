@@ -77,10 +77,11 @@ export function ProfilePickerScreen({ navigation }) {
             columnCount={isSingle ? 1 : 2}
             style={[styles.grid, isSingle && { width: pictureSize, alignSelf: 'center' }]}
           >
-            {records.map(({ child }) => (
+            {records.map(({ child }, index) => (
               <ProfileCard
                 key={child.id}
                 child={child}
+                index={index}
                 pictureSize={pictureSize}
                 onPress={() => openHome(child.id)}
               />
