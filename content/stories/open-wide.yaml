@@ -38,7 +38,7 @@ pages:
         speaker: beaver
         minDurationSec: 90
       - text: But Sunny politely shook his head.
-      - text: He could feel a big one coming.
+      - text: He could feel another roar coming.
         minDurationSec: 105
   - picture: Sunny the lion leans over and whispers behind his paw. Doctor Timber the beaver listens kindly and takes hold of the arm of the chair.
     sentences:

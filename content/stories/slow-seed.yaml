@@ -53,7 +53,7 @@ pages:
         minDurationSec: 105
   - picture: A tall vine with heart-shaped leaves climbs the garden wall and holds one white bud, shut tight. Biscuit the dog and Moss the turtle gaze up at it in the sunshine.
     sentences:
-      - text: Up came a leaf, and then another.
+      - text: One leaf came up, and then another.
         minDurationSec: 120
       - text: Weeks later, there was one little white bud.
       - text: His tail wagged, but the rest of him stayed.
@@ -70,7 +70,7 @@ pages:
         speaker: dog
   - picture: Under a full moon, a huge white moonflower glows wide open on the garden wall. Biscuit the dog pats one of its leaves, beaming, and Moss the turtle looks on in wonder.
     sentences:
-      - text: Then the moon rose, and the moonflower opened.
+      - text: The moon came out, and the moonflower opened.
         effect: twinkle
       - text: It was even bigger than his dinner bowl.
         minDurationSec: 90

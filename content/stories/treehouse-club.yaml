@@ -30,13 +30,13 @@ pages:
         minDurationSec: 105
       - text: Mabel tried the ladder. Now it was two ladders.
         effect: bump
-      - text: The club tried a rope. Up went the club.
+      - text: They tried a rope. The wrong end went up.
       - text: “Am I in the tree house yet?”
         speaker: elephant
         minDurationSec: 75
   - picture: Mabel the elephant walks away through the falling leaves, ears and trunk drooping. Behind her, Maple the squirrel shrugs under the treehouse.
     sentences:
-      - text: “Sorry, you are too big.”
+      - text: “Sorry, you’re just too big.”
         speaker: squirrel
       - text: “That’s all right. I hear that a lot.”
         speaker: elephant
