@@ -10,11 +10,17 @@ import { FoamyToothbrush } from './parts/FoamyToothbrush.jsx';
 import { resolvePose } from './poses/resolvePose.js';
 import { SPECIES } from './species/index.js';
 
+/** Returns the entry of `table` for a key, or for `{ base, ...overrides }`. */
+function resolveEntry(table, input, propName) {
+  const { base, ...overrides } = typeof input === 'object' ? input : { base: input };
+  return { ...getEntry(table, base, propName), ...overrides };
+}
+
 /** One of the 20 animals, about 400 units tall, with its origin between the feet. See docs/art.md. */
 export function Character({
-  species: speciesId,
+  species: speciesInput,
   pose: poseInput = 'stand',
-  expression: expressionName = 'happy',
+  expression: expressionInput = 'happy',
   gaze,
   headTilt,
   headTurn,
@@ -27,8 +33,8 @@ export function Character({
   hasShadow = true,
   ...transform
 }) {
-  const species = getEntry(SPECIES, speciesId, 'species');
-  const expression = getEntry(EXPRESSIONS, expressionName, 'expression');
+  const species = resolveEntry(SPECIES, speciesInput, 'species');
+  const expression = resolveEntry(EXPRESSIONS, expressionInput, 'expression');
   const basePose = resolvePose(poseInput);
   const turn = headTurn ?? basePose.headTurn;
   const pose = { ...basePose, headTilt: headTilt ?? basePose.headTilt, headTurn: turn };
