@@ -74,7 +74,7 @@ pages:
         minDurationSec: 75
       - text: Milo made his monster do a little dance.
         minDurationSec: 105
-  - picture: Clover the rabbit hangs her lantern by the round door of her cozy stump house while Milo the mouse yawns. Their two shadows rest side by side on its wall.
+  - picture: Clover the rabbit hangs her lantern by the round door of her cozy stump house while Milo the mouse yawns. Their two shadows sleep side by side on its wall.
     sentences:
       - text: So all four went home together.
       - text: Fireflies led the way to her stump house.

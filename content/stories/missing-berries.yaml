@@ -5,7 +5,7 @@ question: Nobody knew that Olive ate the berries. Why do you think she told the 
 coverPage: 3
 theme: mystery
 pages:
-  - picture: In her cozy kitchen, Poppy the panda stares in dismay at an empty berry basket. An empty pie crust and a rolling pin wait on the table.
+  - picture: In her cozy kitchen, Poppy the panda stares in dismay at an empty basket and remembers it full of blueberries. An empty pie crust and a rolling pin wait on the table.
     sentences:
       - text: When Poppy went to make a pie, her basket was empty.
       - text: She looked again. It was still empty.
@@ -73,7 +73,7 @@ pages:
       - text: “Wow. She really is a good detective.”
         speaker: raccoon
         minDurationSec: 75
-  - picture: Poppy the panda, Olive the owl and Ziggy the raccoon laugh around a blueberry pie, all three with blue mouths. The basket beside them is full again.
+  - picture: Out among the berry bushes, Poppy the panda, Olive the owl and Ziggy the raccoon laugh around a blueberry pie, all three with blue mouths. The basket beside them is full again.
     sentences:
       - text: They picked some more, and the pie turned everyone blue.
         effect: twinkle

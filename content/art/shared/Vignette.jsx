@@ -1,6 +1,6 @@
 import { useId } from 'react';
 
-/** Shades a 1200x900 picture with `color`, from transparent near (x, y) to `opacity` at `radius`. */
+/** Shades a 1200x900 picture with `color`, from clear near (x, y) to `opacity` at `radius`. */
 export function Vignette({ x = 600, y = 450, radius = 820, color = '#2B1650', opacity = 0.5 }) {
   const id = useId();
   return (
