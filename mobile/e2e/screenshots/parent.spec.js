@@ -1,4 +1,4 @@
-import { createDailyReminder, createReminderPair } from '../../src/domain/reminders';
+import { createDailyReminder } from '../../src/domain/reminders';
 import { buildStorageEntries } from '../../test/factories';
 import {
   openApp,
@@ -7,16 +7,8 @@ import {
   pressButton,
   pressControl,
 } from '../support/app';
-import { buildSampleFamily } from '../support/sampleFamily';
+import { buildParentAreaFamily } from '../support/parentAreaFamily';
 import { test } from '../support/screenshots';
-
-function buildFamily({ childCount = 2, reminders = createReminderPair('maya') } = {}) {
-  const {
-    records: [maya, ...siblings],
-    ...family
-  } = buildSampleFamily();
-  return { ...family, records: [{ ...maya, reminders }, ...siblings].slice(0, childCount) };
-}
 
 function scrollToText(page, text) {
   return page
@@ -26,7 +18,7 @@ function scrollToText(page, text) {
 }
 
 test('dashboard', async ({ page, capture }) => {
-  await openApp(page, buildFamily());
+  await openApp(page, buildParentAreaFamily());
   await openParentArea(page);
   await capture('dashboard');
   await pressButton(page, /^Tue, Mar 2:/);
@@ -50,7 +42,7 @@ test('dashboard without children', async ({ page, capture }) => {
 
 test('children', async ({ page, capture }) => {
   await openAppWithEntries(page, {
-    ...buildStorageEntries(buildFamily({ childCount: 3 })),
+    ...buildStorageEntries(buildParentAreaFamily({ childCount: 3 })),
     'brushwood:v1:child:damaged': '{',
   });
   await openParentArea(page);
@@ -60,7 +52,7 @@ test('children', async ({ page, capture }) => {
 });
 
 test('reminders', async ({ page, capture }) => {
-  await openApp(page, buildFamily());
+  await openApp(page, buildParentAreaFamily());
   await openParentArea(page);
   await pressButton(page, /^Reminders/);
   await capture('reminders');
@@ -84,7 +76,7 @@ test('reminder limit', async ({ page, capture }) => {
     ...createDailyReminder(`reminder-${index}`, { hour: 6 + index, minute: 0 }),
     weekdays: [1, 2, 3, 4],
   }));
-  await openApp(page, buildFamily({ reminders }));
+  await openApp(page, buildParentAreaFamily({ reminders }));
   await openParentArea(page);
   await pressButton(page, /^Reminders/);
   await pressButton(page, 'Add morning and bedtime for Theo');
@@ -95,7 +87,7 @@ test('settings', async ({ page, capture }) => {
   await page.addInitScript(() => {
     navigator.permissions.query = async () => ({ state: 'denied' });
   });
-  await openApp(page, { ...buildFamily(), settings: { volume: 0.7 } });
+  await openApp(page, { ...buildParentAreaFamily(), settings: { volume: 0.7 } });
   await openParentArea(page);
   await pressButton(page, /^Settings/);
   await capture('settings-camera-denied');
@@ -108,7 +100,7 @@ test('settings', async ({ page, capture }) => {
 });
 
 test('guide and documents', async ({ page, capture }) => {
-  await openApp(page, buildFamily());
+  await openApp(page, buildParentAreaFamily());
   await openParentArea(page);
   await pressButton(page, /^Brushing guide/);
   await capture('guide');

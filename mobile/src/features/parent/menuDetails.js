@@ -6,10 +6,13 @@ export function describeChildren(records) {
   return formatList(records.map(({ child }) => child.name)) || 'None yet';
 }
 
-export function describeReminders(reminders, is24Hour) {
+export function describeReminders(reminders, permission, is24Hour) {
   const times = reminders
     .filter(({ enabled }) => enabled)
     .map((reminder) => formatClockTime(reminder, is24Hour));
+  if (times.length > 0 && permission?.granted === false) {
+    return 'Needs notification permission';
+  }
   return formatList([...new Set(times)]) || 'Off';
 }
 

@@ -19,11 +19,6 @@ import { listNotifications } from '../../domain/reminders';
 
 const CHANNEL_ID = 'reminders';
 
-// Android 13 and later report 'denied' before the first prompt, so only canAskAgain shows a refusal.
-function parsePermission({ status, canAskAgain }) {
-  return { granted: status === 'granted', canAskAgain };
-}
-
 async function createChannel() {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -41,15 +36,29 @@ function createTrigger({ hour, minute }, isoWeekday) {
   return { ...repetition, hour, minute, channelId: CHANNEL_ID };
 }
 
+/** Android lets a user turn off one channel while the app keeps its permission. */
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') {
+    return false;
+  }
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function getPermission() {
-  return parsePermission(await Notifications.getPermissionsAsync());
+  if (await isChannelBlocked()) {
+    return { granted: false, canAskAgain: false };
+  }
+  // Android 13 reports 'denied' before the first prompt, so only canAskAgain shows a refusal.
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  return { granted: status === 'granted', canAskAgain };
 }
 
 async function requestPermission() {
   // Android shows the prompt only after the app has a channel.
   await createChannel();
-  const options = { ios: { allowAlert: true, allowSound: true } };
-  return parsePermission(await Notifications.requestPermissionsAsync(options));
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return getPermission();
 }
 
 async function schedule(reminder) {

@@ -13,7 +13,7 @@ const SECTIONS = [
     icon: 'cellphone-lock',
     title: 'What is saved here',
     paragraphs: [
-      'Each child’s name, birth year, buddy, topics, sessions, rewards, star goal and reminders. Also your settings, the free sessions used and whether you have a purchase.',
+      'Each child’s name, birth year, buddy, topics, sessions, rewards, star goal and reminders. Also your settings, the free sessions used and the store’s proof of any purchase.',
       'We never receive a profile, and Brushwood leaves its data out of cloud backups. Reminders are scheduled by the phone itself, and show your child’s name on its lock screen if you allow previews.',
     ],
   },
@@ -32,7 +32,7 @@ const SECTIONS = [
     title: 'If you buy the family unlock',
     paragraphs: [
       'Brushwood asks Apple or Google for prices and for your purchases. They take the payment under their own privacy policies. We never see your card.',
-      'To check a purchase, the app sends our server three things: whether this is an Apple or Android device, which product you bought, and the store’s proof of purchase. Apple’s proof includes the price and store country. Google’s proof is sent back to Google to confirm it. The stores also tell our server about renewals and refunds.',
+      'After you buy, and whenever it opens or reconnects, the app sends our server three things: whether this is an Apple or Android device, which product you bought, and the store’s proof of purchase. Apple’s proof includes the price and store country. Google’s proof is sent back to Google to confirm it. The stores also tell our server about renewals and refunds.',
       'The server keeps one-way fingerprints (hashes) of the purchase and of those messages, with the purchase’s status and dates. It keeps them indefinitely, to recognize a restored or refunded purchase.',
       'Like any server it sees your IP address in order to answer, but it doesn’t log or keep it. It gets nothing about your child. If you buy nothing, the app never contacts it.',
     ],

@@ -11,19 +11,15 @@ import { ChartLegend } from './ChartLegend';
 import { DayDetail } from './DayDetail';
 import { SessionChart } from './SessionChart';
 
-function Statistic({ value, caption, spokenValue = value }) {
+function Statistic({ value, caption }) {
   return (
-    <View accessible aria-label={`${spokenValue} ${caption}`} style={styles.statistic}>
-      <AppText variant="heading">{value}</AppText>
+    <View accessible aria-label={`${value} ${caption}`} style={styles.statistic}>
+      <AppText variant="label">{value}</AppText>
       <AppText variant="small" color={colors.textSecondary}>
         {caption}
       </AppText>
     </View>
   );
-}
-
-function SessionCount({ count, caption }) {
-  return <Statistic value={count} spokenValue={formatCount(count, 'session')} caption={caption} />;
 }
 
 export function ActivityCard({ sessions, today }) {
@@ -37,7 +33,7 @@ export function ActivityCard({ sessions, today }) {
   };
   return (
     <Card variant="parent" style={styles.card}>
-      <View>
+      <View style={styles.heading}>
         <AppText variant="label" role="heading">
           Last {CHART_DAY_COUNT} days
         </AppText>
@@ -46,8 +42,8 @@ export function ActivityCard({ sessions, today }) {
       <SessionChart {...chartProps} />
       <DayDetail {...chartProps} />
       <View style={styles.statistics}>
-        <SessionCount count={weekSessionCount} caption="in 7 days" />
-        <SessionCount count={monthSessionCount} caption="in 30 days" />
+        <Statistic value={formatCount(weekSessionCount, 'session')} caption="in 7 days" />
+        <Statistic value={formatCount(monthSessionCount, 'session')} caption="in 30 days" />
         {averageSec !== null && <Statistic value={formatDuration(averageSec)} caption="average" />}
       </View>
     </Card>
@@ -56,6 +52,7 @@ export function ActivityCard({ sessions, today }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
   statistic: { flexGrow: 1, alignItems: 'center' },
 });

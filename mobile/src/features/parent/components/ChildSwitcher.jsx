@@ -8,8 +8,7 @@ import { colors, radii, sizes, spacing } from '../../../theme';
 /** The width of one child's tab without a name, including the gap after it. */
 export const CHILD_TAB_WIDTH = sizes.parentTarget + spacing.xs;
 
-/** With `maxNameWidth`, only the selected child shows a name. */
-export function ChildSwitcher({ records, selectedChildId, maxNameWidth, onSelect }) {
+export function ChildSwitcher({ records, selectedChildId, showsAllNames, maxNameWidth, onSelect }) {
   return (
     <ScrollView
       horizontal
@@ -31,7 +30,7 @@ export function ChildSwitcher({ records, selectedChildId, maxNameWidth, onSelect
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <AvatarPortrait avatarId={child.avatarId} size={sizes.parentTarget - 2 * spacing.xs} />
-            {(isSelected || maxNameWidth === undefined) && (
+            {(isSelected || showsAllNames) && (
               <AppText
                 variant="labelSmall"
                 color={isSelected ? colors.text : colors.textOnDark}

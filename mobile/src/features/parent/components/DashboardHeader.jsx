@@ -10,6 +10,7 @@ import { SummaryTiles } from './SummaryTiles';
 const TITLE_WIDTH = 104;
 const TITLE_ROW_FIXED_WIDTH = sizes.childTarget + 2 * (spacing.md + spacing.ms);
 const MIN_NAME_WIDTH = 68;
+const OWN_ROW_NAME_WIDTH = 96;
 
 /** The switcher sits beside the title when it fits there, and on its own row otherwise. */
 export function DashboardHeader({ records, selectedChild, today, onSelectChild, onBack }) {
@@ -25,7 +26,8 @@ export function DashboardHeader({ records, selectedChild, today, onSelectChild, 
     <ChildSwitcher
       records={records}
       selectedChildId={selectedChild.id}
-      maxNameWidth={isInline ? nameWidth : undefined}
+      showsAllNames={!isInline}
+      maxNameWidth={isInline ? nameWidth : OWN_ROW_NAME_WIDTH * fontScale}
       onSelect={onSelectChild}
     />
   );

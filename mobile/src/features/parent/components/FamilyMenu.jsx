@@ -7,6 +7,7 @@ import { StarGoalRow } from '../../../components/shared/StarGoalRow';
 import { useIs24HourClock } from '../../../hooks/useIs24HourClock';
 import { selectNowMs } from '../../../store/slices/clockSlice';
 import { selectEntitlement } from '../../../store/slices/entitlementSlice';
+import { selectNotificationPermission } from '../../../store/slices/notificationsSlice';
 import { describeChildren, describeEntitlement, describeReminders } from '../menuDetails';
 
 /** `selectedRecord` is undefined when the family has no child. */
@@ -14,6 +15,7 @@ export function FamilyMenu({ records, selectedRecord }) {
   const { navigate } = useNavigation();
   const entitlement = useSelector(selectEntitlement);
   const nowMs = useSelector(selectNowMs);
+  const permission = useSelector(selectNotificationPermission);
   const is24Hour = useIs24HourClock();
   return (
     <MenuGroup>
@@ -31,8 +33,8 @@ export function FamilyMenu({ records, selectedRecord }) {
           icon="bell-ring"
           tone="pink"
           title="Reminders"
-          detail={describeReminders(selectedRecord.reminders, is24Hour)}
-          onPress={() => navigate('Reminders')}
+          detail={describeReminders(selectedRecord.reminders, permission, is24Hour)}
+          onPress={() => navigate('Reminders', { childId: selectedRecord.child.id })}
         />
       )}
       <MenuRow

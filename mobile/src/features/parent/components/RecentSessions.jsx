@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SONGS } from '../../../catalog/songs';
-import { STORIES } from '../../../catalog/stories';
+import { getSongSlideKey, SONGS } from '../../../catalog/songs';
+import { getStoryCoverKey, STORIES } from '../../../catalog/stories';
 import { AppText } from '../../../components/shared/AppText';
 import { Illustration } from '../../../components/shared/Illustration';
 import { MenuGroup } from '../../../components/shared/MenuGroup';
@@ -21,25 +21,25 @@ const MODE_TITLES = {
 };
 const CATALOGS_BY_MODE = { story: STORIES, sing: SONGS };
 
-function getSessionTitle({ mode, contentId }) {
-  return CATALOGS_BY_MODE[mode]?.find(({ id }) => id === contentId)?.title ?? MODE_TITLES[mode];
+function describeContent({ mode, contentId }) {
+  const content = CATALOGS_BY_MODE[mode]?.find(({ id }) => id === contentId);
+  if (!content) {
+    return { title: MODE_TITLES[mode], imageKey: `modes/${mode}` };
+  }
+  const imageKey = mode === 'story' ? getStoryCoverKey(content) : getSongSlideKey(content, 1);
+  return { title: content.title, imageKey };
 }
 
 function SessionRow({ session, today, is24Hour }) {
-  const { mode, localDate, startedAt, actualSec, completed } = session;
-  const title = getSessionTitle(session);
+  const { localDate, startedAt, actualSec, completed } = session;
+  const { title, imageKey } = describeContent(session);
   const detail = `${formatDay(localDate, today)}, ${formatClockTime(getClockTime(startedAt), is24Hour)}`;
   const status = completed ? 'Finished' : 'Unfinished';
   const resultProps = { align: 'right', maxFontSizeMultiplier: maxFontScales.child };
   return (
     <MenuRow
       leading={
-        <Illustration
-          imageKey={`modes/${mode}`}
-          size={44}
-          resizeMode="cover"
-          style={styles.thumbnail}
-        />
+        <Illustration imageKey={imageKey} size={48} resizeMode="cover" style={styles.thumbnail} />
       }
       title={title}
       detail={detail}

@@ -10,7 +10,7 @@ export function ReminderPairOffer({ childName, times, onAccept }) {
       <IllustratedText
         imageKey="spots/reminders"
         title="No reminders yet"
-        text={`${times} is a good start. You can change both later.`}
+        text={`Start with ${times}. You can change both later.`}
       />
       <Button
         label="Add morning and bedtime"

@@ -41,7 +41,10 @@ export function ReminderEditorScreen({ navigation, route }) {
 
   function closeEditor() {
     isSavedRef.current = true;
-    navigation.popTo('Reminders');
+    // A second tap can arrive during the closing transition.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   function changeTime({ hour, minute }) {

@@ -6,8 +6,14 @@ import { selectChildRecords } from '../../../store/slices/familySlice';
 import { ChildReminders } from '../components/ChildReminders';
 import { NotificationBanner } from '../components/NotificationBanner';
 
-export function RemindersScreen({ navigation }) {
+/** Lists every child's reminders, starting with those of `route.params.childId`. */
+export function RemindersScreen({ navigation, route }) {
   const records = useSelector(selectChildRecords);
+  const isFirst = ({ child }) => child.id === route.params.childId;
+  const orderedRecords = [
+    ...records.filter(isFirst),
+    ...records.filter((record) => !isFirst(record)),
+  ];
   return (
     <Screen
       header={
@@ -19,7 +25,7 @@ export function RemindersScreen({ navigation }) {
       }
     >
       <NotificationBanner hasReminders={records.some(({ reminders }) => reminders.length > 0)} />
-      {records.map(({ child, reminders }) => (
+      {orderedRecords.map(({ child, reminders }) => (
         <ChildReminders key={child.id} child={child} reminders={reminders} />
       ))}
     </Screen>

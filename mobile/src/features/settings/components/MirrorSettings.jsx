@@ -48,7 +48,7 @@ export function MirrorSettings() {
         <IllustratedText
           imageKey="spots/mirror"
           title="Only a mirror"
-          text="The front camera records, saves and sends nothing."
+          text="Nothing from the camera is recorded, saved or sent."
         />
       </MenuGroup>
       {isMirrorEnabled && isBlocked && (

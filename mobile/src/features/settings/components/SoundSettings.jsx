@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Icon } from '../../../components/shared/Icon';
+import { IconButton } from '../../../components/shared/IconButton';
 import { MenuGroup } from '../../../components/shared/MenuGroup';
 import { MenuRow } from '../../../components/shared/MenuRow';
 import { Row } from '../../../components/shared/Row';
@@ -11,7 +12,7 @@ import { useSave } from '../../../hooks/useSave';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { useServices } from '../../../services/ServicesContext';
 import { selectSettings, updateSettings } from '../../../store/slices/settingsSlice';
-import { colors, sizes } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 
 const SAMPLE_PROMPT_ID = 'home-ready';
 const SAVE_DELAY_MS = 500;
@@ -37,12 +38,20 @@ export function SoundSettings() {
 
   return (
     <MenuGroup title="Sound">
-      <View>
+      <View style={styles.volume}>
         <MenuRow
           icon={percent === 0 ? 'volume-off' : 'music-note'}
           tone="sky"
           title={percent === 0 ? 'Sound is off' : `Volume ${percent}%`}
-          detail="Stories, songs, voices and effects"
+          detail="Stories, songs and effects"
+          trailing={
+            <IconButton
+              icon="play"
+              label="Play a sample"
+              variant="solid"
+              onPress={() => audio.speakPrompt(SAMPLE_PROMPT_ID)}
+            />
+          }
         />
         <Row>
           <Icon name="volume-low" color={colors.textSecondary} />
@@ -62,16 +71,11 @@ export function SoundSettings() {
           <Icon name="volume-high" color={colors.textSecondary} />
         </Row>
       </View>
-      <MenuRow
-        icon="play"
-        tone="mint"
-        title="Play a sample"
-        onPress={() => audio.speakPrompt(SAMPLE_PROMPT_ID)}
-      />
     </MenuGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  volume: { paddingTop: spacing.sm },
   slider: { flex: 1, height: sizes.parentTarget },
 });

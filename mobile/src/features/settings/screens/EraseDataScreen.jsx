@@ -64,7 +64,7 @@ export function EraseDataScreen({ navigation }) {
       <StateView
         imageKey="spots/erase"
         title="Start over?"
-        message="This removes every child, with their sessions, stars, stickers and reminders. It can’t be undone."
+        message="This removes every profile, with its sessions, stars, stickers and reminders. It can’t be undone."
       />
       <MenuGroup>
         <MenuRow
