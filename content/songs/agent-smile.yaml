@@ -33,3 +33,52 @@ lyrics:
       Working along the gum.
       Look in the secret file:
       They call me Agent Smile.
+
+tempo: 108
+transpose: -12
+leadInSeconds: 0.5
+lead: muted trumpet
+form: >-
+  intro verse@1 chorus@3 turnaround verse@2 chorus@4 verse@3 turnaround chorus@1 turnaround
+  verse@4 turnaround chorus@1
+
+sections:
+  intro:
+    chords: Am | F7 E7
+    melody:
+      - <e ^de cB A | _e -c B .>
+  verse:
+    groove: light
+    chords: Am | F7 | Am | Dm | Dm E7 | Am
+    melody:
+      - (.A) AB cA ee ^de | c -. <_ec A.>
+      - (.A) AB cA ee ^de | f -. <a^g a.>
+      - (.f) fe dc BB c^G | A -. <ce a>
+  chorus:
+    chords: Am | Dm | F7 | Am | Dm Dm Dm E7 | Am6
+    melody:
+      - e ^de cB A-.
+      - f ef d A | c -. <f_e c>
+      - e ^de cd e-.
+      - . .e fe B^G | A -. <^f ->
+  turnaround:
+    chords: E7
+    melody:
+      - <e.e. .f e .>
+
+grooves:
+  main:
+    kick: x .x . .
+    snare: . x . x
+    ride: x x--o x x--o
+    pick bass: 1 .1 35 8a
+    clean guitar: x -x . .
+    vibraphone: . . 5 -
+  light:
+    rim: . x . x
+    hi-hat: x o--o x o--o
+    conga: . . .o .oo.
+    pick bass: 1. 13 5. 3a
+    tremolo strings: o - - -
+fill:
+  conga: . . xoox oxxo

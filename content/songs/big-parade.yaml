@@ -37,3 +37,55 @@ lyrics:
       Here comes the big parade!
       Left, right, day and night,
       Look at the smile we made!
+
+tempo: 120
+transpose: -12
+leadInSeconds: 0.47
+lead: trumpet
+form: >-
+  intro verse@1 chorus@3 verse@2 chorus@4 verse@3 turnaround chorus@1 verse@4 chorus@1 ending
+
+sections:
+  intro:
+    chords: C | G7
+    melody:
+      - <G GGG c e | d BBB G .>
+  verse:
+    groove: light
+    chords: C | C | Dm | G | C | C F | C G | C
+    melody:
+      - (.G) c -G c d | e c G .
+      - (.G) A -A d c | B - <GB d.>
+      - (.G) c -G c d | e c f .
+      - (.f) e -c d B | c--. . <GGG c>
+  chorus:
+    chords: C | Dm | G | C | G7 | C
+    melody:
+      - e c GA c-.
+      - f fe d c | d - <GB dg>
+      - e c GA c-.
+      - f ed B d | c - <eg c.>
+  turnaround:
+    chords: G7
+    melody:
+      - <G GGG B d>
+  ending:
+    chords: C
+    melody:
+      - <c ccc c ->
+
+grooves:
+  main:
+    kick: x . x .
+    snare: x o-oo x oo
+    crash: o . . . | . . . . | . . . .
+    tuba: 1. 5. 1. 5.
+    horns: .x .x .x .x
+    glockenspiel: 8 . 5 .
+  light:
+    kick: x . x .
+    snare: o o-oo o o
+    tuba: 1 . 5 .
+    horns: . x. . x.
+fill:
+  snare: x oooo xooo xx

@@ -37,3 +37,51 @@ lyrics:
       Every tooth, all the way to the gum!
       Level up, level up, beat my score!
       Twice a day I come back for some more!
+
+tempo: 144
+transpose: -9
+lead: square wave
+form: >-
+  intro verse@1 chorus@3 intro verse@2 chorus@4 turnaround verse@3 turnaround chorus@1 turnaround
+  verse@4 turnaround chorus@1
+
+sections:
+  intro:
+    chords: C | F G
+    melody:
+      - <CEGc e.c. Gceg e. | FAcf a.f. GBdg .>
+  verse:
+    groove: light
+    chords: C | G | F | G | C | E7 Am | F | G
+    melody:
+      - cG EG c c | B A G <gdBG>
+      - AF FA c c | d c B <GBdg>
+      - cG EG c c | B B A <aecA>
+      - AF FA c A | G B d-. .
+  chorus:
+    chords: F G | C | F G | Am | F G | Bb | F G | C
+    melody:
+      - (FG) A GA B AB | c - <Gceg .>
+      - (cB) A cA B AG | E - <EAce .>
+      - (FG) A GA B Bc | d - <F_Bdf .>
+      - (dc) A Ac d cB | c - <Gceg c>
+  turnaround:
+    chords: G
+    melody:
+      - <g.d. B.d. GBdg .>
+
+grooves:
+  main:
+    kick: x . xx .
+    electric snare: . x . x
+    hi-hat: oo oo oo oo
+    synth bass: 18 58 18 58
+    square wave: 1358 1358 1358 1358
+  light:
+    kick: x . x .
+    electric snare: . o . o
+    hi-hat: .o .o .o .o
+    synth bass: 1. 11 5. 15
+    square wave: .5 .8 .5 .8
+fill:
+  electric snare: . x oooo xxxx

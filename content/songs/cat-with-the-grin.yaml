@@ -33,3 +33,55 @@ lyrics:
       Brushes out, brushes in,
       Not a drop on her chin,
       That’s the cat with the great big grin!
+
+tempo: 116
+transpose: -4
+swing: 0.62
+lead: clarinet
+form: >-
+  intro verse@1 turnaround chorus@3 intro verse@2 chorus@4 turnaround verse@3 turnaround chorus@1
+  turnaround verse@4 turnaround chorus@1 ending
+
+sections:
+  intro:
+    chords: C6 A7 | Dm7 G7
+    melody:
+      - <A G A EE | FA cB -G .>
+  verse:
+    groove: light
+    chords: C6 | F7 | C6 | A7 | Dm7 G7 | C6
+    melody:
+      - (.C) EG AG E C | _E DC - <A.>
+      - (.C) EG AG E G | A GE - <^c.>
+      - (.E) FA AF G F | E DC - <Gc>
+  chorus:
+    chords: F | C6 | Dm7 | Em7 A7 | Dm7 G7 | C6
+    melody:
+      - A G A FF | G _EC - <GA>
+      - DE F DE F-.
+      - EF G EF G-.
+      - A G F DD | G EC - <Gc>
+  turnaround:
+    chords: Dm7 G7
+    melody:
+      - <dcA FA G .>
+  ending:
+    chords: C6
+    melody:
+      - <cA Gc - ->
+
+grooves:
+  main:
+    ride: x xo x xo
+    hi-hat: . x . x
+    kick: o . o .
+    acoustic bass: 1 3 5 a
+    piano: x. .x . .
+    horns: . . . . | . . .x .
+  light:
+    ride: x xo x xo
+    hi-hat: . x . x
+    acoustic bass: 1 5 8 a
+    piano: x. .x . . | . x. .x .
+fill:
+  snare: . .o .x oox

@@ -39,3 +39,53 @@ lyrics:
     - |
       Now spit the bubbles, one, two, three,
       And come and dream along with me.
+
+tempo: 96
+beatsPerBar: 3
+transpose: -5
+leadInSeconds: 0.55
+lead: music box
+form: >-
+  intro verse@2 chorus@1 intro verse@3 bridge@4 chorus@3 verse@2 chorus@4 intro bridge@3 ending
+
+sections:
+  intro:
+    groove: light
+    chords: F | C
+    melody:
+      - <A - GF | GE E .>
+  verse:
+    groove: light
+    chords: C | Am | F | G | C | F | G7 | C
+    melody:
+      - (.C) EF G -E | ED C <e>
+      - (.C) FG A -F | GE D <B>
+      - (.D) EF G -E | AG F <c>
+      - (.E) FE D -G | ED C .
+  chorus:
+    chords: F | C | Dm | Am | F | A7 | G7 | C
+    melody:
+      - (.G) A - GF | GE E <ce>
+      - (.E) F - ED | EC C <Ac>
+      - (.C) A - GF | GE A <^ce>
+      - (.G) F - ED | ED C .
+  bridge:
+    chords: Am | Dm | G7 | C
+    melody:
+      - (.E) AG E -C | FE D <A>
+      - (.D) GF D -E | CD C .
+  ending:
+    groove: light
+    chords: F | C
+    melody:
+      - <A - GF | E - ->
+
+grooves:
+  main:
+    triangle: o . . | . . .
+    acoustic bass: 1 - -
+    harp: 15 85 35
+    strings: o - -
+  light:
+    acoustic bass: 1 - -
+    harp: 1 5 8

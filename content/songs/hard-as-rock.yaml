@@ -37,3 +37,52 @@ lyrics:
       Two minutes on the clock!
       These teeth are here to stay,
       And I rock them twice a day!
+
+tempo: 136
+transpose: -6
+lead: overdriven guitar
+form: >-
+  intro verse@1 chorus@3 verse@2 chorus@4 verse@3 turnaround chorus@1 verse@4 turnaround chorus@1
+
+sections:
+  intro:
+    chords: Em | C D
+    melody:
+      - <EE BE dB AB | G EG A ^FD>
+  verse:
+    groove: light
+    chords: Em | D Em | Em | D G | Em | D Em | C | D Bm
+    melody:
+      - E EG - E | A GE - <DE>
+      - E EG - E | A GB - <dB>
+      - E EG - E | A GE - <DE>
+      - G GA - G | A AB -. .
+  chorus:
+    chords: G D | Em | G D | C | G D | Em | C D | Em
+    melody:
+      - (G) B B A GB | - <.e dB .>
+      - (G) B B A GE | - <.c GE .>
+      - (G) B B A GB | - <.e ge .>
+      - (EE) G G A DE | - -. <e ->
+  turnaround:
+    chords: C D
+    melody:
+      - <cG Ec d .>
+
+grooves:
+  main:
+    kick: x .x x .
+    snare: . x . x
+    open hi-hat: o o o o
+    crash: x . . . | . . . . | . . . . | . . . .
+    pick bass: 11 11 11 11
+    distortion guitar: p -p p -p
+  light:
+    kick: x . xx .
+    snare: . x . x
+    hi-hat: xo xo xo xo
+    pick bass: 11 11 11 11
+    muted guitar: pp pp pp pp
+fill:
+  snare: . x xoxo .
+  low tom: . . . xxxx

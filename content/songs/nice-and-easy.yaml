@@ -37,3 +37,56 @@ lyrics:
       Take it nice and slow.
       Keep it light and breezy,
       That’s the way to go.
+
+tempo: 80
+transpose: -4
+lead: trombone
+form: >-
+  intro verse@1 turnaround chorus@3 intro verse@2 turnaround chorus@4 intro verse@3 turnaround
+  chorus@1 intro verse@4 chorus@1 ending
+
+sections:
+  intro:
+    chords: F C
+    melody:
+      - <AG AF G--E -.>
+  verse:
+    groove: light
+    chords: C Dm | C Dm | F C | Dm G
+    melody:
+      - EG GE F-ED -.
+      - EG GE F-GA -.
+      - AA FA G-EC -.
+      - DE FA G-ED -.
+  chorus:
+    chords: F C | Dm Am | F C | G7 C
+    melody:
+      - AG AF G--E -.
+      - FE FD E <.AEC>
+      - AG AF G--E -.
+      - FE DD C <.CEG>
+  turnaround:
+    chords: Em G
+    melody:
+      - <G--E -E D-DE G>
+  ending:
+    chords: C
+    melody:
+      - <G--E C - ->
+
+grooves:
+  main:
+    kick: . x . x
+    rim: . x . x
+    hi-hat: xo x-oo xo x-oo
+    finger bass: 1-.1 35 1-.1 5.
+    clean guitar: ..x. ..x. ..x. ..x.
+    organ: .o.o .o.o .o.o .o.o
+  light:
+    kick: . x . x
+    rim: . x . x
+    hi-hat: xo xo xo xo
+    finger bass: 1-.1 5. 1-.1 3.
+    clean guitar: ..x. ..xo ..x. ..xo
+fill:
+  conga: . . ..xo xoxx

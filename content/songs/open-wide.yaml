@@ -37,3 +37,56 @@ lyrics:
       Let the little brush inside.
       Count them with me, one, two, three,
       Happy teeth for you and me!
+
+tempo: 88
+transpose: -4
+swing: 0.56
+leadInSeconds: 0.15
+lead: xylophone
+form: >-
+  intro verse@2 turnaround chorus@4 intro verse@3 turnaround chorus@1 turnaround verse@4
+  turnaround chorus@1 intro verse@4 turnaround chorus@1 ending
+
+sections:
+  intro:
+    chords: C C F C | C C G C
+    melody:
+      - <EG EG AF G | GE CE DD C>
+  verse:
+    groove: light
+    chords: C | F C | Dm C | Dm G
+    melody:
+      - CD EC EF G--.
+      - AA FA GE C-.
+      - FE DD EG E-.
+      - DF AF GD G--.
+  chorus:
+    chords: C C F C | Dm G | C F | C C G C
+    melody:
+      - EG EG AF G--.
+      - FE DC DE D--.
+      - EG EG FG A--.
+      - GE CE DD C-.
+  turnaround:
+    chords: C G7
+    melody:
+      - <cG EG FD G>
+  ending:
+    chords: C
+    melody:
+      - <CE Gc - ->
+
+grooves:
+  main:
+    kick: x . x .
+    claps: . x . x
+    shaker: xo xo xo xo
+    acoustic bass: 1 . 1 5
+    nylon guitar: x xo .o xo
+  light:
+    wood block: . x . x
+    shaker: xo xo xo xo
+    acoustic bass: 1 . 1 .
+    nylon guitar: x o x o
+fill:
+  wood block: . x xo xx

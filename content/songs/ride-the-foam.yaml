@@ -37,3 +37,56 @@ lyrics:
       The perfect wave is here at home!
       Take it from side to side,
       And open up, enjoy the ride!
+
+tempo: 160
+transpose: -5
+lead: clean guitar
+form: >-
+  intro verse@1 turnaround chorus@3 intro verse@2 turnaround chorus@4 intro verse@3 turnaround
+  chorus@1 intro verse@4 chorus@1 ending
+
+sections:
+  intro:
+    chords: C Bb | F G
+    melody:
+      - <cccc GGGG _B_B_B_B FFFF | AAAA FFFF G .>
+  verse:
+    groove: light
+    chords: C | C7 | C | Bb | F | F | G | G
+    melody:
+      - (C) E E G AG | - <._B GE .>
+      - (C) E E G ED | - <._B FD .>
+      - (C) F F A _BA | - <.c AF .>
+      - (A) G G D ED | - <.G Bd g>
+  chorus:
+    chords: F | F C | Dm | Am | F | Bb F | C | G C
+    melody:
+      - . F F G | A AG -. .
+      - (E) F E D F | E DC - <Ac>
+      - F - F G | _B _BA -. .
+      - (A) G E G A | G DC - .
+  turnaround:
+    chords: C | C7
+    melody:
+      - <CC EG -E GA | _B_B AG -E C>
+  ending:
+    chords: Bb G | C
+    melody:
+      - <_B_B_B_B FFFF GGGG BBBB | c - - ->
+
+grooves:
+  main:
+    kick: x . xx .
+    snare: . xx . x
+    ride: xo xo xo xo
+    pick bass: 11 33 55 33
+    organ: x -. x -.
+  light:
+    kick: x . x .
+    snare: . oo . o
+    low tom: oo . oo .o
+    pick bass: 11 11 55 11
+    muted guitar: pp pp pp pp
+fill:
+  snare: . xx xoxo .
+  low tom: . . . xoxo

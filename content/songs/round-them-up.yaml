@@ -37,3 +37,55 @@ lyrics:
       That’s what brushing is all about!
       Twice a day, rain or shine,
       I take care of these teeth of mine!
+
+tempo: 112
+transpose: -12
+swing: 0.55
+lead: fiddle
+form: >-
+  intro verse@1 chorus@3 turnaround verse@2 turnaround chorus@4 turnaround verse@3 turnaround
+  chorus@1 turnaround verse@4 chorus@1 ending
+
+sections:
+  intro:
+    chords: C F | G C
+    melody:
+      - <cd e cd A | GA Bd c .>
+  verse:
+    groove: light
+    chords: C | F | C | C Am | D7 | G
+    melody:
+      - GA cc ed c-.
+      - . AB cc dc | G - <GA ce>
+      - GA cc ed c-.
+      - . AA dd ec | d - <GA Bd>
+  chorus:
+    chords: C | F | G | C F | G | C
+    melody:
+      - cd e cA G-.
+      - A c cA c | de d -. <Bd>
+      - cd e cd A-.
+      - G A B Bd | ed c -. <Gc>
+  turnaround:
+    chords: G7
+    melody:
+      - <gf d_e dB G>
+  ending:
+    chords: C
+    melody:
+      - <Bc - - ->
+
+grooves:
+  main:
+    kick: x . x .
+    snare: oo xo oo xo
+    acoustic bass: 1 . 5 .
+    steel guitar: . xo . xo
+    banjo: 1585 3585 1585 35
+  light:
+    kick: x . x .
+    wood block: o xo o xo
+    acoustic bass: 1 . 5 .
+    steel guitar: . xo . xo
+fill:
+  acoustic bass: 1 1 3 5

@@ -37,3 +37,55 @@ lyrics:
       Scrub the deck with me!
       Up top, down below,
       Cleanest crew at sea!
+
+tempo: 100
+transpose: -12
+swing: 0.6
+lead: accordion
+form: >-
+  intro verse@2 chorus@1 turnaround verse@2 chorus@4 intro verse@3 intro chorus@1 intro verse@4
+  turnaround chorus@1 intro chorus@4 ending
+
+sections:
+  intro:
+    chords: Am | F G Am Am
+    melody:
+      - <e A cde a | fed BG A .>
+  verse:
+    groove: light
+    chords: Am G | Am G Am Am | Am Am Dm Am | Dm Em Am Am
+    melody:
+      - AA ce dc B-.
+      - cA GG A <ce>
+      - AA ce ff e-.
+      - dc BG A <eA>
+  chorus:
+    chords: Am | Dm Am | F C | F G Am Am
+    melody:
+      - e A cd e-.
+      - ff ed e <ae>
+      - c f ec G-.
+      - Ac BG A <EA>
+  turnaround:
+    chords: Am Em
+    melody:
+      - <ABc ec BAG E>
+  ending:
+    chords: F G | Am
+    melody:
+      - <fed cA def gB | A - - ->
+
+grooves:
+  main:
+    kick: x x x x
+    claps: . x . x
+    tambourine: xo xo xo xo
+    acoustic bass: 1 5 1 5
+    steel guitar: xo xo xo xo
+  light:
+    low tom: x . x .
+    tambourine: . x . x
+    acoustic bass: 1 . 1 .
+    steel guitar: . x . x
+fill:
+  low tom: x . xoo xx

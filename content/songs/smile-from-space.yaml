@@ -39,3 +39,57 @@ lyrics:
     - |
       Calling Earth, I am ready to land.
       I will spit and not rinse, just as planned.
+
+tempo: 128
+transpose: -11
+lead: saw wave
+form: >-
+  intro verse@2 chorus@1 intro verse@3 bridge@4 chorus@1 verse@4 chorus@2 intro bridge@1 ending
+
+sections:
+  intro:
+    chords: C | Em F
+    melody:
+      - <cd e -g ed | e GA -c A>
+  verse:
+    groove: light
+    chords: Am | F G | Am | F C | Am | F G | F | G
+    melody:
+      - . AB cB AG | A cB - <dg>
+      - . AB cB AG | A AG - <ec>
+      - . AB cB AG | A cB - <dg>
+      - . AB cB Ac | d ed -. .
+  chorus:
+    chords: C | Em F | Am | F G | C | Em F | Am | G C
+    melody:
+      - cd e - d | e GA - <fa>
+      - cd e - d | c AG - <dg>
+      - cd e - d | e GA - .
+      - (.A) cd e - c | d Bc - .
+  bridge:
+    groove: light
+    chords: Dm7 | Em | Dm G | C
+    melody:
+      - (AA) d dd c AA | G - <gb .>
+      - (AA) d dd d cB | c - <eg ec>
+  ending:
+    chords: F G | C
+    melody:
+      - <cd a -g ed | c - - ->
+
+grooves:
+  main:
+    kick: x x x x
+    electric snare: . x . x
+    hi-hat: ooxo ooxo ooxo ooxo
+    synth bass: 11 11 11 18
+    synth pad: x - - -
+    celesta: 85 35 85 35
+  light:
+    kick: x . x .
+    claps: . o . o
+    hi-hat: oo oo oo oo
+    synth bass: 1.11 1.11 1.11 1.11
+    synth pad: o - - -
+fill:
+  low tom: . . x.xx x.x.

@@ -1,0 +1,1 @@
+"""Compiles the scores in content/songs and renders them as sung audio."""
