@@ -10,6 +10,7 @@ from brushwood_audio.clips.prompts import build_prompts
 from brushwood_audio.effects.builder import build_effects
 from brushwood_audio.errors import BuildError, raise_violations
 from brushwood_audio.pipeline.request import BuildRequest
+from brushwood_audio.singing.builder import build_songs
 from brushwood_audio.stories.builder import build_stories
 
 # Maps a directory of mobile/assets/audio to its builder, which returns the keys that it selected.
@@ -19,6 +20,7 @@ BUILDERS: dict[str, Callable[[BuildRequest], list[str]]] = {
     "facts": build_facts,
     "jokes": build_jokes,
     "stories": build_stories,
+    "songs": build_songs,
 }
 
 
