@@ -14,7 +14,7 @@ pages:
         speaker: squirrel
       - text: So far, everyone was very small.
         minDurationSec: 90
-  - picture: Big Mabel the elephant stands at the foot of a thin ladder with a plate of cookies, looking up hopefully. Maple the squirrel peers down from the tiny treehouse door.
+  - picture: Big Mabel the elephant stands at the foot of a thin ladder with a plate of cookies, looking up hopefully. Maple the squirrel peers down from the porch, beside a tiny door.
     sentences:
       - text: Then along came Mabel, who was an elephant.
       - text: She had brought cookies, just in case.
@@ -34,7 +34,7 @@ pages:
       - text: “Am I in the tree house yet?”
         speaker: elephant
         minDurationSec: 75
-  - picture: Mabel the elephant walks away through the falling leaves, ears and trunk drooping. Behind her, Maple the squirrel shrugs under the treehouse.
+  - picture: Mabel the elephant walks away through the falling leaves, ears and trunk drooping. Behind her, Maple the squirrel shrugs under the treehouse, next to the cookies.
     sentences:
       - text: “Sorry, you’re just too big.”
         speaker: squirrel
