@@ -64,7 +64,7 @@ pages:
         minDurationSec: 120
       - text: But they were blue, and freezing, too.
         minDurationSec: 90
-  - picture: Close up, Pebble the penguin smiles and holds out a loop of his scarf on each side, one for Willow the cat and one for Dottie the duck.
+  - picture: Close up, Pebble the penguin smiles and holds out an end of his scarf on each side, one for Willow the cat and one for Dottie the duck.
     sentences:
       - text: He saw them shiver. Then he knew.
       - text: “There’s plenty here for both of you!”
