@@ -14,7 +14,7 @@ pages:
         speaker: dog
       - text: The seed was very good at sitting.
         minDurationSec: 90
-  - picture: Close up, Biscuit the dog holds the dug-up seed to his muddy nose and stares at it eagerly. Dirt is still flying behind him.
+  - picture: Close up, Biscuit the dog holds the dug-up seed to his muddy face and stares at it eagerly. Dirt is still flying behind him.
     sentences:
       - text: He waited three whole seconds.
       - text: Then he dug it up.
@@ -32,7 +32,7 @@ pages:
         minDurationSec: 75
       - text: Soon the garden was mostly holes.
         minDurationSec: 105
-  - picture: Moss the turtle calmly pats the earth over the seed. Muddy Biscuit the dog listens with his head tilted.
+  - picture: Moss the turtle calmly pats the earth over the seed, which sleeps underground. Muddy Biscuit the dog listens with his head tilted.
     sentences:
       - text: Along came Moss, the old turtle.
       - text: He had been coming along since Tuesday.
@@ -58,7 +58,7 @@ pages:
       - text: Weeks later, there was one little white bud.
       - text: His tail wagged, but the rest of him stayed.
         minDurationSec: 90
-  - picture: Under an orange sunset, Biscuit the dog sits peacefully beside the closed bud while Moss the turtle yawns.
+  - picture: Under an orange sunset, Biscuit the dog sits peacefully on the wall beside the closed bud while Moss the turtle yawns.
     sentences:
       - text: The sun set. Still no flower.
       - text: All the roses had gone to sleep.
