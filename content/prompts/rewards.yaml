@@ -25,7 +25,7 @@ reward-time-75: Now we brush for one minute and fifteen seconds.
 reward-time-90: Now we brush for a minute and a half.
 reward-time-105: Now we brush for one minute and forty five seconds.
 reward-time-120: Now we brush for two whole minutes!
-reward-unlocks: Look at all your new things! Tap one to try it on.
+reward-unlocks: Look at your new things! Tap the yellow button to wear one.
 reward-outfit: Looking good!
 reward-goal-full: Your star jar is full! Show your grown-up!
 reward-done: All done! See you next time.
@@ -38,3 +38,4 @@ reward-locked-2: Keep brushing! This opens at level two.
 reward-locked-3: Keep brushing! This opens at level three.
 reward-locked-4: Keep brushing! This opens at level four.
 reward-locked-5: Keep brushing! This opens at level five.
+reward-album-empty: Brush to the end to get your first sticker!

@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { STICKERS } from '../../src/catalog/rewards';
+import { buildOwnedStickers, buildParkGoal } from '../../test/rewardFactories';
 import { pressButton, pressControl } from '../support/app';
 import {
   buildBrushingFamily,
@@ -7,19 +10,6 @@ import {
   runClock,
 } from '../support/celebration';
 import { test } from '../support/screenshots';
-
-function buildGoal(starCount) {
-  return {
-    treatId: 'park',
-    title: 'Trip to the park',
-    targetStars: 30,
-    starsBySlot: { earlier: starCount },
-  };
-}
-
-function buildOwnedStickers(stickers, count) {
-  return stickers.map(({ id }) => ({ stickerId: id, count, firstAt: 0, isNew: false }));
-}
 
 for (const [reducedMotion, prefix] of [
   ['no-preference', 'celebration'],
@@ -32,7 +22,7 @@ for (const [reducedMotion, prefix] of [
       const family = buildBrushingFamily(17, {
         child: { equippedCosmeticIds: ['cozy-scarf'] },
         companion: { mood: 60 },
-        starGoal: buildGoal(15),
+        starGoal: buildParkGoal(15),
       });
       await openCelebration(page, family, { rarity: 'rare' });
       await runClock(page, 1000);
@@ -70,6 +60,10 @@ for (const [reducedMotion, prefix] of [
       await capture(`${prefix}-unlocks-worn`);
       await playNextStep(page, 2200);
       await capture(`${prefix}-summary-50th`);
+      await expect(page.getByRole('heading', { name: 'Sparkling, Maya!' })).toBeInViewport();
+      await expect(page.getByRole('progressbar', { name: 'Next goal' })).toBeInViewport({
+        ratio: 1,
+      });
     });
 
     test('duplicate and full jar', async ({ page, capture }) => {
@@ -83,7 +77,7 @@ for (const [reducedMotion, prefix] of [
           STICKERS.filter(({ rarity }) => rarity === 'common'),
           2,
         ),
-        starGoal: buildGoal(27),
+        starGoal: buildParkGoal(27),
       });
       await openCelebration(page, family, {});
       await playNextStep(page, 2300);

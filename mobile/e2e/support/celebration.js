@@ -1,18 +1,16 @@
-import { addSessions, buildRecord, listTwiceDailySessions } from '../../test/factories';
+import { buildBrushedRecord } from '../../test/rewardFactories';
 import { openApp, openHome, pressButton, startSession } from './app';
 import { skipBrushingTime } from './screenshots';
 
-const HISTORY = listTwiceDailySessions('2026-12-01', 100).slice(0, -1);
 const RARITY_FRACTIONS = { common: 0.1, rare: 0.72, epic: 0.93, legendary: 0.99 };
 const CLOCK_STEP_MS = 100;
 
-/** Returns a family whose only child has brushed twice a day, `sessionCount` times, until this morning. */
-export function buildBrushingFamily(sessionCount, { child, companion, ...recordFields } = {}) {
-  const record = addSessions(buildRecord({ child }), HISTORY.slice(HISTORY.length - sessionCount));
+/** Returns a family with one child. See buildBrushedRecord for the parameters. */
+export function buildBrushingFamily(sessionCount, overrides) {
   return {
     entitlement: { kind: 'lifetime' },
     settings: { hasSeenMirrorOffer: true, isMirrorEnabled: false },
-    records: [{ ...record, ...recordFields, companion: { ...record.companion, ...companion } }],
+    records: [buildBrushedRecord(sessionCount, overrides)],
   };
 }
 
@@ -30,7 +28,7 @@ export async function runClock(page, durationMs) {
 export async function openCelebration(page, family, { brushedSec, rarity = 'common' }) {
   await openApp(page, family);
   await openHome(page, family.records[0].child.name);
-  await startSession(page, 'Fun Facts');
+  await startSession(page, 'Fun Mode');
   await page.evaluate((fraction) => {
     Math.random = () => fraction;
   }, RARITY_FRACTIONS[rarity]);

@@ -5,7 +5,8 @@ import { getPlannedSec } from './duration';
 import { isGoalReached } from './starGoal';
 import { getEdgeId, getSetProgress, isEdgeThreshold } from './stickerAlbum';
 
-const GIFT_OPEN_MS = { common: 800, rare: 1050, epic: 1700, legendary: 2400 };
+const GIFT_OPEN_MS = { common: 700, rare: 950, epic: 1700, legendary: 2400 };
+const UNWRAP_EFFECT_MS = 700;
 const MAX_SPOKEN_COUNT = 6;
 const UNLOCK_KIND_ORDER = ['cosmetic', 'avatar', 'background'];
 
@@ -70,7 +71,7 @@ function listStickerSteps(outcome, record) {
     count,
     openMs,
     effectCues: [
-      { effectId: 'unwrap', startMs: openMs - 700 },
+      { effectId: 'unwrap', startMs: openMs - UNWRAP_EFFECT_MS },
       { effectId: `reveal-${sticker.rarity}`, startMs: openMs, hasHaptic: true },
     ],
     promptIds:

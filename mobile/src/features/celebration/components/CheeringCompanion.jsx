@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { ChildAvatar } from '../../../components/shared/Avatar';
-import { EASE_IN, EASE_OUT, useKeyframes } from '../hooks/useKeyframes';
+import { EASE_IN, EASE_OUT, useKeyframes } from '../../../hooks/useKeyframes';
+import { Glow } from './effects/Glow';
 import { MotionView } from './effects/MotionView';
 
 const JUMP_STARTS_MS = [150, 800, 1450];
@@ -28,6 +29,8 @@ export function CheeringCompanion({ child, size, isCompleted = true }) {
   );
   return (
     <MotionView transform={[{ translateY }, { scaleY }]} style={styles.companion}>
+      {/* Separates a purple animal from the purple backdrop. */}
+      <Glow scale={1.3} opacity={0.6} />
       <ChildAvatar
         child={child}
         size={size}

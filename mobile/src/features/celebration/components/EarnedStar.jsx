@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useReduceMotion } from '../../../hooks/useReduceMotion';
-import { convertToAngle, EASE_IN, EASE_OUT, useKeyframes } from '../hooks/useKeyframes';
+import { convertToAngle, EASE_IN, EASE_OUT, useKeyframes } from '../../../hooks/useKeyframes';
 import { ConfettiBurst } from './effects/ConfettiBurst';
 import { MotionView } from './effects/MotionView';
 import { SlotStar } from './StarArc';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CoverIllustration } from '../../../components/shared/Illustration';
 import { listStartsMs } from '../../../domain/celebrationTiming';
-import { convertToAngle, EASE_IN, EASE_OUT, useKeyframes } from '../hooks/useKeyframes';
+import { convertToAngle, EASE_IN, EASE_OUT, useKeyframes } from '../../../hooks/useKeyframes';
 import { MotionView } from './effects/MotionView';
 
 const ENTRANCE_MS = 200;

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/shared/ProgressBar';
 import { Row } from '../../../components/shared/Row';
 import { StarGoalJar } from '../../../components/shared/StarGoalJar';
 import { METER_MAX } from '../../../domain/companion';
-import { countGoalStars } from '../../../domain/starGoal';
+import { countGoalStars, isGoalReached } from '../../../domain/starGoal';
 import { colors, gradients, spacing } from '../../../theme';
 import { useElapsedCount } from '../hooks/useElapsedCount';
 
@@ -38,7 +38,9 @@ function Meter({ picture, label, gain, fraction, gradient }) {
 export function RisingMeters({ outcome, record: { child, companion, starGoal }, landingsMs }) {
   const { session, moodGain, goalStarCount } = outcome;
   const pendingFraction = 1 - useElapsedCount(landingsMs) / landingsMs.length;
-  if (!session.completed && goalStarCount === 0) {
+  // A jar that this session filled has its own step.
+  const isJarShown = goalStarCount > 0 && !isGoalReached(starGoal);
+  if (!session.completed && !isJarShown) {
     return null;
   }
   const jarStarCount =
@@ -54,7 +56,7 @@ export function RisingMeters({ outcome, record: { child, companion, starGoal }, 
           gradient={MOOD_GRADIENT}
         />
       )}
-      {goalStarCount > 0 && (
+      {isJarShown && (
         <Meter
           picture={<StarGoalJar goal={starGoal} starCount={jarStarCount} size={PICTURE_SIZE} />}
           label={starGoal.title}

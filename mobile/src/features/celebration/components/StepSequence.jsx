@@ -20,6 +20,7 @@ import { StarsStep } from './steps/StarsStep';
 import { StickerStep } from './steps/StickerStep';
 import { UnlocksStep } from './steps/UnlocksStep';
 
+const INTERACTION_TIMEOUT_MS = 15_000;
 const STEP_COMPONENTS = {
   spit: SpitStep,
   stars: StarsStep,
@@ -33,7 +34,7 @@ const STEP_COMPONENTS = {
 
 /**
  * Plays `steps` in order, then calls `onFinish`. A tap anywhere skips one step. Using a step's own
- * controls restarts its timeout.
+ * controls keeps it open for INTERACTION_TIMEOUT_MS.
  */
 export function StepSequence({ steps, outcome, record, onFinish }) {
   const [stepIndex, setStepIndex] = useState(0);
@@ -44,18 +45,20 @@ export function StepSequence({ steps, outcome, record, onFinish }) {
   };
   const step = steps[stepIndex];
   const Step = STEP_COMPONENTS[step.type];
+  const timeoutMs = interactionCount > 0 ? INTERACTION_TIMEOUT_MS : step.durationMs;
 
   function advanceStep() {
     if (stepIndex === steps.length - 1) {
       onFinish();
     } else {
       setStepIndex(stepIndex + 1);
+      setInteractionCount(0);
     }
   }
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useCuePlayback(step.cues);
-  useTimeout(advanceStep, step.durationMs, `${stepIndex}:${interactionCount}`);
+  useTimeout(advanceStep, timeoutMs, `${stepIndex}:${interactionCount}`);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={advanceStep} style={styles.fill}>

@@ -24,7 +24,6 @@ export function useAlbumLayout() {
     artSize,
     tileWidth,
     tileHeight,
-    indexHeight: isTablet ? 120 : 76,
     setHeight: HEADING_HEIGHT + (CELLS_PER_SET / columnCount) * (tileHeight + TILE_GAP),
   };
 }

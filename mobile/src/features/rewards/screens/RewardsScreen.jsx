@@ -20,7 +20,8 @@ const SECTIONS = [
 export function RewardsScreen() {
   const record = useSelector(selectActiveRecord);
   const [section, setSection] = useState(SECTIONS[0]);
-  useSpokenPrompt(`reward-tab-${section.id}`);
+  const isEmptyAlbum = section.id === 'stickers' && record.stickers.length === 0;
+  useSpokenPrompt(isEmptyAlbum ? 'reward-album-empty' : `reward-tab-${section.id}`);
   return (
     <ScreenSurface>
       <GradientHeader title="Rewards" trailing={<StarCounter starCount={record.child.stars} />}>

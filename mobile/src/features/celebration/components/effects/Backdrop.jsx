@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Circle, Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
+import { Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
 
 import { PopIn } from '../../../../components/shared/PopIn';
 import { createRange } from '../../../../domain/numbers';
 import { useLoopProgress } from '../../../../hooks/useAnimation';
 import { celebrationGradients, colors } from '../../../../theme';
+import { Glow } from './Glow';
 
 const RAY_COUNT = 12;
 const RAY_PERIOD_MS = 3200;
@@ -27,10 +28,6 @@ function Rays() {
             <Stop offset={0} stopColor={colors.textOnDark} stopOpacity={0.16} />
             <Stop offset={1} stopColor={colors.textOnDark} stopOpacity={0} />
           </RadialGradient>
-          <RadialGradient id="glow">
-            <Stop offset={0} stopColor={colors.goldTint} stopOpacity={0.4} />
-            <Stop offset={1} stopColor={colors.goldTint} stopOpacity={0} />
-          </RadialGradient>
         </Defs>
         {createRange(1, RAY_COUNT).map((rayNumber) => (
           <Path
@@ -40,8 +37,8 @@ function Rays() {
             transform={`rotate(${(rayNumber * 360) / RAY_COUNT} 50 50)`}
           />
         ))}
-        <Circle cx={50} cy={50} r={22} fill="url(#glow)" />
       </Svg>
+      <Glow scale={0.48} opacity={0.36} />
     </Animated.View>
   );
 }

@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 
 import { useReduceMotion } from '../../../../hooks/useReduceMotion';
 import { colors, radii } from '../../../../theme';
-import { EASE_IN, EASE_OUT, useKeyframes } from '../../hooks/useKeyframes';
+import { EASE_IN, EASE_OUT, useKeyframes } from '../../../../hooks/useKeyframes';
 import { createParticles } from './particles';
 
 const BURST_MS = 900;

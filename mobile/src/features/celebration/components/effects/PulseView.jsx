@@ -1,4 +1,4 @@
-import { EASE_OUT, useKeyframes } from '../../hooks/useKeyframes';
+import { EASE_OUT, useKeyframes } from '../../../../hooks/useKeyframes';
 import { MotionView } from './MotionView';
 
 const PULSE_MS = 130;

@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { PopIn } from '../../../../components/shared/PopIn';
 import { interpolateWave, useLoopProgress } from '../../../../hooks/useAnimation';
-import { convertToAngle } from '../../hooks/useKeyframes';
+import { convertToAngle } from '../../../../hooks/useKeyframes';
 import { ConfettiBurst } from './ConfettiBurst';
 
 const SWAY_PERIOD_MS = 2200;

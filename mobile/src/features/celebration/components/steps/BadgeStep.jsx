@@ -1,6 +1,6 @@
 import { Illustration } from '../../../../components/shared/Illustration';
 import { describeBadgeRule } from '../../../../domain/rewardText';
-import { useKeyframes } from '../../hooks/useKeyframes';
+import { useKeyframes } from '../../../../hooks/useKeyframes';
 import { MotionView } from '../effects/MotionView';
 import { RewardReveal } from '../effects/RewardReveal';
 import { StepCaption, StepLayout } from './StepLayout';

@@ -4,7 +4,7 @@ import { Illustration } from '../../../../components/shared/Illustration';
 import { StarGoalJar } from '../../../../components/shared/StarGoalJar';
 import { colors, radii, shadows } from '../../../../theme';
 import { useElapsedCount, useHasElapsed } from '../../hooks/useElapsedCount';
-import { convertToAngle, EASE_IN, useKeyframes } from '../../hooks/useKeyframes';
+import { convertToAngle, EASE_IN, useKeyframes } from '../../../../hooks/useKeyframes';
 import { MotionView } from '../effects/MotionView';
 import { PulseView } from '../effects/PulseView';
 import { RewardReveal } from '../effects/RewardReveal';
@@ -54,12 +54,12 @@ export function GoalStep({ step: { goal, arrivalsMs, fullMs } }) {
     return (
       <View style={{ width: artSize * 1.4 }}>
         <MotionView transform={[{ translateX }]} style={{ width: artSize }}>
-          {arrivalsMs.map((arrivalMs) => (
-            <FallingStar key={arrivalMs} jarSize={artSize} arrivalMs={arrivalMs} />
-          ))}
           <PulseView startsMs={arrivalsMs} peakScale={1.05}>
             <FillingJar goal={goal} size={artSize} arrivalsMs={arrivalsMs} />
           </PulseView>
+          {arrivalsMs.map((arrivalMs) => (
+            <FallingStar key={arrivalMs} jarSize={artSize} arrivalMs={arrivalMs} />
+          ))}
         </MotionView>
         {isFull && (
           <View style={styles.treatPosition}>

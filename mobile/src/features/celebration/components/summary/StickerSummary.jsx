@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { STICKERS } from '../../../../catalog/rewards';
 import { AppText } from '../../../../components/shared/AppText';
-import { CoverIllustration } from '../../../../components/shared/Illustration';
 import { RarityTag } from '../../../../components/shared/RarityTag';
 import { StickerArt } from '../../../../components/shared/StickerArt';
 import { StickerFrame } from '../../../../components/shared/StickerFrame';
@@ -39,24 +38,6 @@ export function StickerSummary({ step: { sticker, count }, ownedStickerCount, on
   );
 }
 
-/** Replaces the sticker after an unfinished session. */
-export function WrappedStickerHint() {
-  return (
-    <View accessible style={styles.card}>
-      <View style={styles.gift}>
-        <CoverIllustration imageKey="icons/gift-common-box" />
-        <CoverIllustration imageKey="icons/gift-common-lid" />
-      </View>
-      <View style={styles.details}>
-        <AppText variant="heading">Every brush helps!</AppText>
-        <AppText variant="small" color={colors.textSecondary}>
-          Brush to the end next time for 3 stars and a sticker.
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
@@ -69,5 +50,4 @@ const styles = StyleSheet.create({
   },
   compactCard: { paddingVertical: spacing.xs },
   details: { flex: 1, alignItems: 'flex-start' },
-  gift: { width: 80, height: 80 },
 });

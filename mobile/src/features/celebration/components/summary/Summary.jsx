@@ -2,16 +2,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/shared/Button';
 import { ContentColumn } from '../../../../components/shared/ContentColumn';
+import { StickerHint } from '../../../../components/shared/StickerHint';
 import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../../hooks/useSpokenPrompt';
 import { useBottomInset } from '../../../../hooks/useTabBarInset';
 import { colors, radii, spacing } from '../../../../theme';
-import { EASE_OUT, useKeyframes } from '../../hooks/useKeyframes';
+import { EASE_OUT, useKeyframes } from '../../../../hooks/useKeyframes';
 import { Backdrop } from '../effects/Backdrop';
 import { MotionView } from '../effects/MotionView';
 import { MilestoneSummary } from './MilestoneSummary';
 import { NextGoal } from './NextGoal';
-import { StickerSummary, WrappedStickerHint } from './StickerSummary';
+import { StickerSummary } from './StickerSummary';
 import { SummaryHero } from './SummaryHero';
 import { SummaryStats } from './SummaryStats';
 import { UnlockSummary } from './UnlockSummary';
@@ -46,7 +47,7 @@ export function Summary({ steps, outcome, record, onReplay, onDone }) {
                 onPress={() => onReplay(stickerStep)}
               />
             ) : (
-              <WrappedStickerHint />
+              <StickerHint title="Every brush helps!" />
             )}
             <MilestoneSummary steps={steps} onReplay={onReplay} />
             {unlocksStep && (

@@ -26,7 +26,7 @@ function listStats({ session, starCount, moodGain }, child) {
   return [
     starStat,
     { imageKey: 'icons/flame', value: child.currentStreak, label: 'day streak' },
-    { imageKey: 'icons/heart', value: moodGain > 0 ? `+${moodGain}` : 'Full', label: 'happiness' },
+    { imageKey: 'icons/heart', value: moodGain > 0 ? `+${moodGain}` : '100%', label: 'happiness' },
   ];
 }
 

@@ -10,7 +10,7 @@ import { colors, radii, shadows, sizes } from '../../../../theme';
 /** An `id` is a cosmetic's slot, or the kind of any other unlockable. */
 export const OUTFIT_SLOTS = [
   { id: 'hat', label: 'Hats', coverItemId: 'wizard-hat' },
-  { id: 'glasses', label: 'Glasses', coverItemId: 'star-glasses' },
+  { id: 'glasses', label: 'Glasses', coverItemId: 'heart-glasses' },
   { id: 'neck', label: 'Scarves and bows', coverItemId: 'bow-tie' },
   { id: 'avatar', label: 'Animal friends', coverItemId: 'bear' },
   { id: 'background', label: 'Places', coverItemId: 'seaside' },

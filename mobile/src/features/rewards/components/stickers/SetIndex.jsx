@@ -10,9 +10,9 @@ import { getSetCoverKey, getSetProgress } from '../../../../domain/stickerAlbum'
 import { colors, radii, spacing } from '../../../../theme';
 
 /** One button per set, with its progress and a dot for a new sticker. `onSelect` gets its index. */
-export function SetIndex({ ownedStickers, height, onSelect }) {
+export function SetIndex({ ownedStickers, onSelect }) {
   return (
-    <ContentColumn style={[styles.index, { height }]}>
+    <ContentColumn style={styles.index}>
       {STICKER_SETS.map(({ id, name }, index) => {
         const progress = getSetProgress(ownedStickers, id);
         return (
@@ -23,7 +23,7 @@ export function SetIndex({ ownedStickers, height, onSelect }) {
             style={styles.button}
           >
             <ProgressRing fraction={progress.value / progress.target} />
-            <Illustration imageKey={getSetCoverKey(id)} size={height * 0.48} />
+            <Illustration imageKey={getSetCoverKey(id)} size="60%" />
             {progress.hasNewSticker && <View style={styles.newDot} />}
           </Touchable>
         );
@@ -33,7 +33,7 @@ export function SetIndex({ ownedStickers, height, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  index: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: spacing.ms },
+  index: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.ms },
   button: { flex: 1, aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
   newDot: {
     position: 'absolute',

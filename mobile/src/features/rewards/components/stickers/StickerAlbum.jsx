@@ -1,13 +1,17 @@
 import { useRef, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { STICKER_SETS } from '../../../../catalog/rewards';
+import { ContentColumn } from '../../../../components/shared/ContentColumn';
+import { StickerHint } from '../../../../components/shared/StickerHint';
 import { markStickerSeen } from '../../../../domain/stickerAlbum';
 import { findOwnedSticker } from '../../../../domain/stickers';
+import { useMeasuredSize } from '../../../../hooks/useMeasuredSize';
 import { useReduceMotion } from '../../../../hooks/useReduceMotion';
 import { useSave } from '../../../../hooks/useSave';
 import { useTabBarInset } from '../../../../hooks/useTabBarInset';
 import { updateChildRecord } from '../../../../store/thunks/childRecords';
+import { spacing } from '../../../../theme';
 import { useAlbumLayout } from '../../hooks/useAlbumLayout';
 import { SetIndex } from './SetIndex';
 import { StickerDetail } from './StickerDetail';
@@ -17,9 +21,14 @@ export function StickerAlbum({ record: { child, stickers: ownedStickers } }) {
   const save = useSave();
   const listRef = useRef(null);
   const [openedSticker, setOpenedSticker] = useState(null);
-  const { indexHeight, setHeight } = useAlbumLayout();
+  const [headerSize, handleHeaderLayout] = useMeasuredSize();
+  const { setHeight } = useAlbumLayout();
   const isMotionReduced = useReduceMotion();
   const paddingBottom = useTabBarInset();
+
+  function scrollToSet(index) {
+    listRef.current.scrollToIndex({ index, animated: !isMotionReduced });
+  }
 
   function closeDetail() {
     setOpenedSticker(null);
@@ -37,16 +46,18 @@ export function StickerAlbum({ record: { child, stickers: ownedStickers } }) {
         getItemLayout={(_, index) => ({
           index,
           length: setHeight,
-          offset: indexHeight + index * setHeight,
+          offset: headerSize.height + index * setHeight,
         })}
         ListHeaderComponent={
-          <SetIndex
-            ownedStickers={ownedStickers}
-            height={indexHeight}
-            onSelect={(index) =>
-              listRef.current.scrollToIndex({ index, animated: !isMotionReduced })
-            }
-          />
+          <View onLayout={handleHeaderLayout} style={styles.header}>
+            {ownedStickers.length === 0 ? (
+              <ContentColumn>
+                <StickerHint title="Your first sticker is waiting!" />
+              </ContentColumn>
+            ) : (
+              <SetIndex ownedStickers={ownedStickers} onSelect={scrollToSet} />
+            )}
+          </View>
         }
         renderItem={({ item }) => (
           <StickerSet set={item} ownedStickers={ownedStickers} onOpenSticker={setOpenedSticker} />
@@ -63,3 +74,7 @@ export function StickerAlbum({ record: { child, stickers: ownedStickers } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.ms },
+});

@@ -67,7 +67,7 @@ export function StickerTile({
 }
 
 const styles = StyleSheet.create({
-  name: { marginVertical: 2, paddingHorizontal: 2 },
+  name: { marginVertical: 2, paddingHorizontal: 3 },
   mark: { position: 'absolute', top: -6, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   newMark: { left: -spacing.xs, transform: [{ rotate: '-8deg' }] },
   countMark: { right: -spacing.xs },
