@@ -1,2 +1,2 @@
-paywall-locked: This gate is for grown-ups. You can still visit your stickers and your buddy.
+paywall-locked: Only a grown-up can open this gate. You can still visit your stickers and your buddy.
 paywall-unlocked: The gate is open! Time to brush!

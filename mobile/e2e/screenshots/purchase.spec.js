@@ -11,7 +11,10 @@ function waitForText(page, text) {
 
 test('paywall and purchase', async ({ page, capture }) => {
   const heardIds = { ...buildRecord().heardIds, story: ['lantern-walk'] };
-  await openApp(page, { records: [buildRecord({ heardIds })], entitlement: { freeSessionsUsed: 5 } });
+  await openApp(page, {
+    records: [buildRecord({ heardIds })],
+    entitlement: { freeSessionsUsed: 5 },
+  });
   await openPaywall(page);
   await capture('paywall');
   await pressButton(page, 'Ask a grown-up');
@@ -19,7 +22,7 @@ test('paywall and purchase', async ({ page, capture }) => {
   await waitForText(page, BUY_LIFETIME);
   await capture('purchase');
   await pressControl(page, 'radio', /^Yearly/);
-  await page.getByRole('button', { name: 'Terms of use' }).scrollIntoViewIfNeeded();
+  await page.getByText(/one-year subscription/).scrollIntoViewIfNeeded();
   await capture('purchase-terms');
   await pressButton(page, /^Subscribe/);
   await waitForText(page, /^Active/);

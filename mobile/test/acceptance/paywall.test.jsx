@@ -7,6 +7,7 @@ import { API_URL, installFakeServer, setConnected } from '../fakeNetwork';
 import { buildStorePurchase, createFakeStoreAdapter } from '../fakeStoreAdapter';
 import { finishGetReady, openHome, openMode, passGate, startSession } from '../flows';
 import { advanceTime, changeAppState, pressButton, renderApp } from '../renderApp';
+import { setLocalTime } from '../time';
 
 const USED_TRIAL = { entitlement: { freeSessionsUsed: 5 } };
 
@@ -17,15 +18,16 @@ async function openPaywall(options) {
   await pressButton('Start');
 }
 
-function createRealBilling(storeAdapter) {
+let server;
+
+beforeEach(() => {
   setConnected(true);
-  installFakeServer();
-  return createBilling(storeAdapter, API_URL);
-}
+  server = installFakeServer();
+});
 
 test('check 9: Start shows the paywall after 5 free sessions and works after a purchase', async () => {
   await openPaywall();
-  expect(screen.getByRole('heading', { name: 'This gate is for grown-ups' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'A grown-up’s turn' })).toBeOnTheScreen();
 
   await pressButton('Ask a grown-up');
   await passGate();
@@ -41,7 +43,7 @@ test('check 9: Start shows the paywall after 5 free sessions and works after a p
 
 test('check 10: a lifetime purchase starts a session in airplane mode with no prompt', async () => {
   const storeAdapter = createFakeStoreAdapter([buildStorePurchase('lifetime')]);
-  const app = await renderApp({ ...USED_TRIAL, billing: createRealBilling(storeAdapter) });
+  const app = await renderApp({ ...USED_TRIAL, billing: createBilling(storeAdapter, API_URL) });
   setConnected(false);
   storeAdapter.purchases = [];
   await app.restartApp();
@@ -51,13 +53,33 @@ test('check 10: a lifetime purchase starts a session in airplane mode with no pr
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
-test('a purchase approved in the background opens the paywall on foreground', async () => {
+test('a purchase approved in the background unlocks on foreground', async () => {
   const storeAdapter = createFakeStoreAdapter();
-  await openPaywall({ billing: createRealBilling(storeAdapter) });
+  await openPaywall({ billing: createBilling(storeAdapter, API_URL) });
   storeAdapter.purchases = [buildStorePurchase('yearly')];
   await changeAppState('active');
 
   expect(screen.getByRole('heading', { name: 'The gate is open!' })).toBeOnTheScreen();
+});
+
+test('a plan that renewed while the app was open unlocks after Start', async () => {
+  const storeAdapter = createFakeStoreAdapter([buildStorePurchase('yearly')]);
+  await renderApp({ ...USED_TRIAL, billing: createBilling(storeAdapter, API_URL) });
+  await openHome();
+  await openMode('Fun Mode');
+  setLocalTime('2027-03-18T08:00');
+  await pressButton('Start');
+
+  expect(screen.getByRole('heading', { name: 'The gate is open!' })).toBeOnTheScreen();
+});
+
+test('a device clock ahead of the server’s causes no request loop', async () => {
+  server.verdictsByToken['yearly-1'] = { status: 'active', kind: 'yearly', expiresAt: 1000 };
+  const storeAdapter = createFakeStoreAdapter([buildStorePurchase('yearly')]);
+  await renderApp({ billing: createBilling(storeAdapter, API_URL) });
+  await advanceTime(2000);
+
+  expect(server.requests).toHaveLength(1);
 });
 
 test('the paywall is spoken and mentions no price or buying', async () => {

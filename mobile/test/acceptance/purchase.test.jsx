@@ -142,3 +142,9 @@ test('Retry after a failed write unlocks without a second payment sheet', async 
   expect(queryHeading(SUCCESS_HEADING)).toBeOnTheScreen();
   expect(storeAdapter.purchase).toHaveBeenCalledTimes(1);
 });
+
+test.each(['Privacy', 'Terms'])('the offer links to %s', async (name) => {
+  await openPurchaseScreen();
+  await pressButton(name);
+  expect(queryHeading(new RegExp(`^${name}`))).toBeOnTheScreen();
+});

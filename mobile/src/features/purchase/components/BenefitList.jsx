@@ -11,7 +11,7 @@ const BENEFITS = [
   {
     imageKey: 'icons/toothbrush',
     title: 'Builds up to two minutes',
-    detail: 'Guided through every part of the mouth',
+    detail: 'Guides every part of the mouth',
   },
   {
     imageKey: 'icons/trophy',

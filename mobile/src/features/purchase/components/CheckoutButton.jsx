@@ -1,31 +1,48 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
 import { AppText, MaxFontScaleContext } from '../../../components/shared/AppText';
 import { Button } from '../../../components/shared/Button';
-import { colors, maxFontScales } from '../../../theme';
+import { Row } from '../../../components/shared/Row';
+import { colors, maxFontScales, radii, sizes } from '../../../theme';
 import { describePlan } from '../planText';
-
-const LOADING_TEXT = { actionLabel: 'Unlock', billingNote: 'One purchase covers every child.' };
 
 /** It does not scroll, so its text keeps the smaller scale limit. `product` is undefined while loading. */
 export function CheckoutButton({ product, checkout }) {
-  const { actionLabel, billingNote } = product ? describePlan(product) : LOADING_TEXT;
-  const isCancelled = checkout.outcome === 'cancelled';
+  const plan = product && describePlan(product);
   return (
     <MaxFontScaleContext value={maxFontScales.child}>
-      {isCancelled && (
-        <AppText role="alert" variant="bodyBold" color={colors.gold} align="center">
+      {plan && checkout.outcome !== 'waiting' ? (
+        <Button
+          label={plan.actionLabel}
+          variant="gold"
+          onPress={() => checkout.purchaseProduct(product.productId)}
+        />
+      ) : (
+        <Row accessible aria-busy aria-live="polite" style={styles.progress}>
+          <ActivityIndicator color={colors.gold} />
+          <AppText variant="label" color={colors.textOnDark}>
+            {plan ? 'Waiting for the store…' : 'Getting prices…'}
+          </AppText>
+        </Row>
+      )}
+      {checkout.outcome === 'cancelled' ? (
+        <AppText role="alert" variant="smallBold" color={colors.gold} align="center">
           Canceled. You weren’t charged.
         </AppText>
+      ) : (
+        <AppText variant="small" color={colors.primaryTint} align="center">
+          {plan?.billingNote ?? 'One purchase covers every child.'}
+        </AppText>
       )}
-      <Button
-        label={actionLabel}
-        variant="gold"
-        isLoading={checkout.runningAction === 'purchase'}
-        disabled={!product || checkout.runningAction !== null}
-        onPress={() => checkout.purchaseProduct(product.productId)}
-      />
-      <AppText variant="small" color={colors.primaryTint} align="center">
-        {billingNote}
-      </AppText>
     </MaxFontScaleContext>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {
+    minHeight: sizes.childTarget,
+    justifyContent: 'center',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.glass,
+  },
+});

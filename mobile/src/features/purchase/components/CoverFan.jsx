@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadows.floating,
   },
-  star: { position: 'absolute', top: '-10%', right: '-11%', transform: [{ rotate: '14deg' }] },
+  star: { position: 'absolute', top: '-5%', right: '-11%', transform: [{ rotate: '14deg' }] },
   sparkle: { position: 'absolute', bottom: '-6%', left: '-7%' },
 });

@@ -11,7 +11,7 @@ export function OfferHeader({ onBack }) {
   return (
     <ContentColumn style={[styles.header, { paddingTop: top + spacing.sm }]}>
       <IconButton icon="arrow-left" label="Back" onPress={() => onBack()} />
-      <TrialMeter textColor={colors.textOnDark} />
+      <TrialMeter textColor={colors.textOnDark} trackColor={colors.glass} />
     </ContentColumn>
   );
 }

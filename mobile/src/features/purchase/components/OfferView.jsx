@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/shared/Button';
 import { Screen } from '../../../components/shared/Screen';
@@ -16,6 +16,7 @@ import { CheckoutDialog } from './CheckoutDialog';
 import { IncludedContent } from './IncludedContent';
 import { OfferHeader } from './OfferHeader';
 import { OfferHero } from './OfferHero';
+import { OfferLinks } from './OfferLinks';
 import { PlanPicker } from './PlanPicker';
 import { StatusScreen } from './StatusScreen';
 import { SubscriptionTerms } from './SubscriptionTerms';
@@ -28,14 +29,15 @@ export function OfferView() {
   const checkout = useCheckout();
   const [selectedId, setSelectedId] = useState(null);
   const selectedProduct = products.find(({ productId }) => productId === selectedId) ?? products[0];
-  const isBusy = checkout.runningAction !== null;
+  const isBusy = checkout.outcome === 'waiting';
   const loadNotice = NOTICES_BY_OUTCOME[outcome];
-  const restoreButtonProps = {
-    label: 'Restore purchases',
-    isLoading: checkout.runningAction === 'restore',
-    disabled: isBusy,
-    onPress: checkout.restorePurchases,
-  };
+
+  function selectProduct(productId) {
+    if (productId !== selectedProduct.productId) {
+      setSelectedId(productId);
+      checkout.dismissOutcome();
+    }
+  }
 
   if (loadNotice) {
     return (
@@ -44,7 +46,12 @@ export function OfferView() {
         footer={
           <>
             <Button label="Try again" icon="refresh" onPress={loadProducts} />
-            <Button variant="text" {...restoreButtonProps} />
+            <Button
+              label="Restore purchases"
+              variant="text"
+              isLoading={isBusy}
+              onPress={checkout.restorePurchases}
+            />
           </>
         }
       >
@@ -62,15 +69,14 @@ export function OfferView() {
       <OfferHero />
       {/* A small phone shows the prices first, so that they need no scrolling. */}
       {!isCompact && <IncludedContent />}
-      <View>
-        <PlanPicker
-          products={products}
-          selectedProduct={selectedProduct}
-          disabled={isBusy}
-          onSelect={setSelectedId}
-        />
-        <Button variant="textOnDark" {...restoreButtonProps} />
-      </View>
+
+      <PlanPicker
+        products={products}
+        selectedProduct={selectedProduct}
+        disabled={isBusy}
+        onSelect={selectProduct}
+      />
+      <OfferLinks checkout={checkout} />
       {isCompact && <IncludedContent />}
       <BenefitList />
       <SubscriptionTerms products={products} />

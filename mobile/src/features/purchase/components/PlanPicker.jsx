@@ -1,19 +1,18 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/shared/AppText';
 import { colors, radii, spacing } from '../../../theme';
 import { PlanCard } from './PlanCard';
 
-// The height of two plan cards, so that nothing moves when the prices arrive.
-const LOADING_HEIGHT = 162;
+// The height of a PlanCard, so that nothing moves when the prices arrive.
+const SKELETON_HEIGHT = 75;
 
-/** Shows a spinner while `products` is empty. */
+/** Shows two skeleton cards while `products` is empty. */
 export function PlanPicker({ products, selectedProduct, disabled, onSelect }) {
   if (products.length === 0) {
     return (
-      <View style={[styles.plans, styles.loading]}>
-        <ActivityIndicator size="large" color={colors.textOnDark} />
-        <AppText color={colors.textOnDark}>Getting prices…</AppText>
+      <View style={styles.plans}>
+        <View style={styles.skeleton} />
+        <View style={styles.skeleton} />
       </View>
     );
   }
@@ -24,7 +23,7 @@ export function PlanPicker({ products, selectedProduct, disabled, onSelect }) {
           key={product.productId}
           product={product}
           isSelected={product === selectedProduct}
-          disabled={disabled}
+          disabled={disabled && product !== selectedProduct}
           onPress={() => onSelect(product.productId)}
         />
       ))}
@@ -34,10 +33,8 @@ export function PlanPicker({ products, selectedProduct, disabled, onSelect }) {
 
 const styles = StyleSheet.create({
   plans: { marginTop: spacing.sm, gap: spacing.ms },
-  loading: {
-    minHeight: LOADING_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
+  skeleton: {
+    height: SKELETON_HEIGHT,
     borderRadius: radii.parentCard,
     backgroundColor: colors.glass,
   },

@@ -8,7 +8,7 @@ import { FREE_SESSION_COUNT } from '../../../domain/trial';
 import { selectFreeSessionsLeft } from '../../../store/slices/entitlementSlice';
 import { colors, maxFontScales, radii, spacing } from '../../../theme';
 
-export function TrialMeter({ textColor }) {
+export function TrialMeter({ textColor, trackColor = colors.border }) {
   const freeSessionsLeft = useSelector(selectFreeSessionsLeft);
   return (
     <View style={styles.meter}>
@@ -19,7 +19,10 @@ export function TrialMeter({ textColor }) {
         {createRange(1, FREE_SESSION_COUNT).map((sessionNumber) => (
           <View
             key={sessionNumber}
-            style={[styles.segment, sessionNumber <= freeSessionsLeft && styles.unusedSegment]}
+            style={[
+              styles.segment,
+              { backgroundColor: sessionNumber <= freeSessionsLeft ? colors.gold : trackColor },
+            ]}
           />
         ))}
       </Row>
@@ -29,6 +32,5 @@ export function TrialMeter({ textColor }) {
 
 const styles = StyleSheet.create({
   meter: { alignSelf: 'center', gap: spacing.xs },
-  segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.textSecondary },
-  unusedSegment: { backgroundColor: colors.gold },
+  segment: { flex: 1, height: 6, borderRadius: radii.pill },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 
 import { useSave } from '../../../hooks/useSave';
 import { useSystemPrompt } from '../../../hooks/useSystemPrompt';
@@ -6,19 +6,19 @@ import { useServices } from '../../../services/ServicesContext';
 import { ignoreStorageError } from '../../../store/runWrite';
 import { useStoreRequest } from './useStoreRequest';
 
-/** Buys and restores. `runningAction` is 'purchase', 'restore' or null. */
+/** Buys and restores. `outcome` is that of the latest action; see useStoreRequest. */
 export function useCheckout() {
   const { billing } = useServices();
   const runSystemPrompt = useSystemPrompt();
   const save = useSave();
   const { response, sendRequest, clearResponse } = useStoreRequest();
-  const [lastAction, setLastAction] = useState(null);
+  const lastActionRef = useRef(null);
 
   function runAction(action) {
     sendRequest(async () => {
-      setLastAction(action);
+      lastActionRef.current = action;
       try {
-        return await runSystemPrompt(action.callBilling);
+        return await runSystemPrompt(action);
       } catch (error) {
         ignoreStorageError(error);
         // The store has the payment, so Retry reads it from there and opens no second sheet.
@@ -30,11 +30,9 @@ export function useCheckout() {
 
   return {
     outcome: response.outcome,
-    runningAction: response.outcome === 'waiting' ? lastAction.name : null,
-    purchaseProduct: (productId) =>
-      runAction({ name: 'purchase', callBilling: () => billing.purchase(productId) }),
-    restorePurchases: () => runAction({ name: 'restore', callBilling: billing.restore }),
-    retryAction: () => runAction(lastAction),
+    purchaseProduct: (productId) => runAction(() => billing.purchase(productId)),
+    restorePurchases: () => runAction(billing.restore),
+    retryAction: () => runAction(lastActionRef.current),
     dismissOutcome: clearResponse,
   };
 }

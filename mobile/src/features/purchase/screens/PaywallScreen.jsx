@@ -1,22 +1,27 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/shared/Button';
+import { Card } from '../../../components/shared/Card';
 import { IconButton } from '../../../components/shared/IconButton';
+import { CoverIllustration } from '../../../components/shared/Illustration';
+import { PopIn } from '../../../components/shared/PopIn';
 import { Screen } from '../../../components/shared/Screen';
 import { StateView } from '../../../components/shared/StateView';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { selectCanStartSession } from '../../../store/slices/entitlementSlice';
+import { sizes, spacing } from '../../../theme';
 import { FreeActivities } from '../components/FreeActivities';
 
 const LOCKED_CONTENT = {
   imageKey: 'spots/paywall',
-  title: 'This gate is for grown-ups',
-  message: 'Your stickers and your buddy are still here for you.',
+  title: 'A grown-up’s turn',
+  message: 'Your stickers and buddy are still here.',
 };
 const UNLOCKED_CONTENT = {
   imageKey: 'spots/unlocked',
   title: 'The gate is open!',
-  message: 'Your friends are ready to brush with you.',
+  message: 'Your friends are ready to brush.',
 };
 
 /** The child's side of the paywall, which names no price. `route.params` are those of Brushing. */
@@ -32,16 +37,36 @@ export function PaywallScreen({ navigation, route }) {
         onPress: () => navigation.navigate('Parent', { screen: 'Purchase' }),
       };
   return (
-    <Screen statusBarStyle="dark" footer={<Button size="large" {...buttonProps} />}>
+    <Screen
+      statusBarStyle="dark"
+      background={<CoverIllustration imageKey="scenes/village" />}
+      footer={<Button size="large" {...buttonProps} />}
+    >
       <IconButton
         icon="arrow-left"
         label="Back"
         variant="solid"
         onPress={() => navigation.goBack()}
       />
-      <StateView {...(canStartSession ? UNLOCKED_CONTENT : LOCKED_CONTENT)}>
+      <View style={styles.content}>
+        <PopIn key={canStartSession} initialScale={0.9}>
+          <Card>
+            <StateView {...(canStartSession ? UNLOCKED_CONTENT : LOCKED_CONTENT)} />
+          </Card>
+        </PopIn>
         {!canStartSession && <FreeActivities />}
-      </StateView>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    gap: spacing.ms,
+  },
+});
