@@ -45,10 +45,10 @@ class TitledSource(BaseModel):
 
 
 def build_prompts(request: BuildRequest) -> list[str]:
-    durations_ms = build_clips(request, request.select_sources(_load_prompts()))
+    durations_ms = build_clips(request, request.select_sources(load_prompts()))
     if not request.is_check:
         # Reloading keeps the prompts that a concurrent build added in the meantime.
-        current_keys = list(_load_prompts())
+        current_keys = list(load_prompts())
         update_mapping_catalog(
             "promptDurations",
             {key.removeprefix(KEY_PREFIX): value for key, value in durations_ms.items()},
@@ -64,9 +64,10 @@ def load_quadrant_cues() -> list[Clip]:
     return [clips[f"{KEY_PREFIX}quadrant-{quadrant}"] for quadrant in QUADRANTS]
 
 
-def _load_prompts() -> dict[str, Clip]:
+def load_prompts() -> dict[str, Clip]:
     prompts = [clip for path in list_sources("prompts") for clip in _load_prompt_file(path)]
-    return index_clips([*_load_catalog_names(), *_load_titles(), *prompts])
+    # A prompt file may replace a name, for example to respell a homograph.
+    return index_clips([*_load_catalog_names(), *_load_titles()]) | index_clips(prompts)
 
 
 def _load_prompt_file(path: Path) -> Iterator[Clip]:

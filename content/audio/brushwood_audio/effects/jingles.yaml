@@ -86,7 +86,13 @@ reveal-legendary:
     - { instrument: horn, velocity: 62, stepSec: 0.48, steps: C4+Eb4 D4+F4 E4+G4 - - }
     - { instrument: strings, velocity: 58, stepSec: 0.48, steps: Ab3+Ab4 Bb3+Bb4 C4+C5+E5 - - }
     - { instrument: timpani, velocity: 62, stepSec: 0.48, steps: . . C3 - }
-    - { instrument: celesta, velocity: 70, stepSec: 0.12, startSec: 0.96, steps: C6 E6 G6 C7 G6 C7 E7 - - - }
+    - {
+        instrument: celesta,
+        velocity: 70,
+        stepSec: 0.12,
+        startSec: 0.96,
+        steps: C6 E6 G6 C7 G6 C7 E7 - - -,
+      }
 badge:
   durationSec: 1.9
   lufs: -20
@@ -98,7 +104,12 @@ level-up:
   durationSec: 2.5
   lufs: -19
   parts:
-    - { instrument: marimba, velocity: 76, stepSec: 0.1, steps: C5 E5 G5 | F5 A5 C6 | G5 B5 D6 | C6+E6 - - }
+    - {
+        instrument: marimba,
+        velocity: 76,
+        stepSec: 0.1,
+        steps: C5 E5 G5 | F5 A5 C6 | G5 B5 D6 | C6+E6 - -,
+      }
     - { instrument: strings, velocity: 54, stepSec: 0.3, steps: E4+G4 F4+A4 G4+B4 E4+G4+C5 - - }
     - { instrument: pizzicato, velocity: 62, stepSec: 0.3, steps: C3 F3 G3 C4 }
     - { instrument: celesta, velocity: 62, stepSec: 0.1, startSec: 0.9, steps: E6 G6 C7 - - - - }
@@ -106,7 +117,12 @@ finish:
   durationSec: 2.3
   lufs: -19
   parts:
-    - { instrument: vibraphone, velocity: 78, stepSec: 0.13, steps: E5 G5 A5 - G5 D6 E5+C6 - - - - - }
+    - {
+        instrument: vibraphone,
+        velocity: 78,
+        stepSec: 0.13,
+        steps: E5 G5 A5 - G5 D6 E5+C6 - - - - -,
+      }
     - { instrument: celesta, velocity: 50, stepSec: 0.13, steps: E6 G6 A6 - G6 B6 C7 - - - - - }
     - { instrument: harp, velocity: 62, stepSec: 0.26, steps: C4+G4 F4+C5 G4+B4 C4+G4+C5 - - }
 rimshot:

@@ -4,7 +4,7 @@
 # A lullaby in 3/4.
 night:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: music-box
       velocity: 62
@@ -20,7 +20,7 @@ night:
 # Hopping figures.
 pond:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: marimba
       velocity: 68
@@ -34,7 +34,7 @@ pond:
 # Staccato in a minor key.
 mystery:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: pizzicato
       velocity: 62
@@ -51,7 +51,7 @@ mystery:
 # A swung campfire tune.
 treehouse:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: kalimba
       velocity: 66
@@ -71,7 +71,7 @@ treehouse:
 # Falling bell figures.
 snow:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: celesta
       velocity: 58
@@ -85,7 +85,7 @@ snow:
 # A slow waltz that climbs.
 garden:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: flute
       velocity: 46
@@ -101,7 +101,7 @@ garden:
 # A calypso.
 beach:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: steel-drum
       velocity: 54
@@ -119,7 +119,7 @@ beach:
 # A lilting air in 6/8.
 meadow:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: flute
       velocity: 46
@@ -137,7 +137,7 @@ meadow:
 # A horn call and its echo.
 mountain:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: horn
       velocity: 48
@@ -152,7 +152,7 @@ mountain:
 # Flowing arpeggios.
 river:
   durationSec: 15
-  lufs: -31
+  lufs: -34
   parts:
     - instrument: vibraphone
       velocity: 54

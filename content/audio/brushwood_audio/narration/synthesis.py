@@ -6,45 +6,25 @@ from scipy import ndimage
 from brushwood_audio.dsp.signals import FRAME_RATE, FRAME_SIZE, FloatArray, upsample_frames
 from brushwood_audio.narration.intonation import compute_f0
 from brushwood_audio.narration.utterance import Utterance
-from brushwood_audio.speech.festival import analyze_text
-from brushwood_audio.speech.hts import VoiceParameters, generate_parameters
+from brushwood_audio.speech.carrier import generate_with_carrier
 from brushwood_audio.speech.vocoder import synthesize_waveform
 
-# hts_engine scales its output to the variance of a long sentence, which distorts a short one.
-# Generating this text after each utterance, and discarding it, keeps the variance typical.
-CARRIER_TEXT = (
-    "Every morning she would walk along the shore and watch the small fishing boats go out."
-)
 # Multiplies cepstral coefficients 2 and above, which sharpens the formants.
-POSTFILTER_SCALE = 1.1
+POSTFILTER_SCALE = 1.05
 VOICED_RMS = 0.1
 GATE_HOLD_FRAMES = 9
 GATE_RAMP_FRAMES = 7
 
 
 def synthesize_utterance(utterance: Utterance) -> FloatArray:
-    parameters = _generate_with_carrier(utterance)
+    durations = list(np.diff(utterance.boundaries) / FRAME_RATE)
+    parameters = generate_with_carrier(utterance.phones, durations)
     cepstrum = parameters.cepstrum.copy()
     cepstrum[:, 2:] *= POSTFILTER_SCALE
     f0_hz = compute_f0(utterance, parameters)
     samples = synthesize_waveform(cepstrum, f0_hz, parameters.is_voiced, utterance.speaker.alpha)
     gain = VOICED_RMS / samples[np.repeat(parameters.is_voiced, FRAME_SIZE)].std()
     return np.asarray(samples * gain * _create_pause_gate(utterance))
-
-
-def _generate_with_carrier(utterance: Utterance) -> VoiceParameters:
-    carrier_phones = analyze_text(CARRIER_TEXT) if CARRIER_TEXT else []
-    parameters = generate_parameters(
-        [*utterance.phones, *carrier_phones],
-        [
-            *np.diff(utterance.boundaries) / FRAME_RATE,
-            *(phone.duration for phone in carrier_phones),
-        ],
-    )
-    frame_count = utterance.boundaries[-1]
-    return VoiceParameters(
-        parameters.cepstrum[:frame_count], parameters.log_f0[:frame_count], utterance.boundaries
-    )
 
 
 def _create_pause_gate(utterance: Utterance) -> FloatArray:

@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import zip_longest
 
-from brushwood_audio.narration.pace import FASTEST_PACE, PACES, STORYTELLING_PACE, Pace
+from brushwood_audio.narration.pace import FASTEST_PACE, STORY_PACES, STORYTELLING_PACE, Pace
 from brushwood_audio.narration.speakers import SPEAKERS
 from brushwood_audio.narration.utterance import PADDING_SECONDS, Utterance, plan_utterance
 from brushwood_audio.stories.source import Page, Story
 from brushwood_audio.stories.timeline import Act, Segment
 
 ENDING_TEXT = "The End."
+ENDING_PACE = replace(STORYTELLING_PACE, vowel_scale=1.5, consonant_scale=1.25)
 # The chime's attack precedes the cue.
 CUE_DELAY_SECONDS = 0.25
 PAGE_CLIP_DELAY_SECONDS = 0.15
@@ -66,7 +67,7 @@ def _plan_act(
     def plan_at_pace(pace: Pace) -> tuple[list[Segment], float]:
         segments = [Segment(cue), *_plan_sentences(pages, pace)]
         if has_ending:
-            segments.append(Segment(plan_utterance(ENDING_TEXT, STORYTELLING_PACE)))
+            segments.append(Segment(plan_utterance(ENDING_TEXT, ENDING_PACE)))
         gaps = _get_gaps(segments, pace)
         if has_ending:
             gaps[-1] = ENDING_GAP
@@ -79,7 +80,7 @@ def _plan_act(
         return _schedule_segments(segments, gaps, cue_start, seconds_per_weight), spare_seconds
 
     fastest_segments, max_spare_seconds = plan_at_pace(FASTEST_PACE)
-    fitting_plans = (segments for segments, spare in map(plan_at_pace, PACES) if spare >= 0)
+    fitting_plans = (segments for segments, spare in map(plan_at_pace, STORY_PACES) if spare >= 0)
     return Act(start_seconds, end_seconds, next(fitting_plans, fastest_segments), max_spare_seconds)
 
 

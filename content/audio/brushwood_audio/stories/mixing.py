@@ -21,7 +21,9 @@ from brushwood_audio.stories.timeline import Act, Segment
 
 EFFECT_DUCKING_DB, EFFECT_RAMP_SECONDS = -24, 0.15
 # A slow ramp lets the music rise only in long pauses, instead of pumping between sentences.
-MUSIC_DUCKING_DB, MUSIC_RAMP_SECONDS = -11, 1.0
+MUSIC_DUCKING_DB, MUSIC_RAMP_SECONDS = -18, 0.8
+# A -66 dBFS noise floor, as in a recording; word error rate is higher over digital silence.
+ROOM_TONE_RMS = 0.0005
 MUSIC_FADE_SECONDS = 0.6
 CHIME_GAIN_DB = -2
 EFFECT_TAIL_SECONDS = 1.4
@@ -36,7 +38,9 @@ def mix_variant(acts: Sequence[Act], theme_name: str) -> FloatArray:
         mix_into(track, chime, act.start_seconds)
     music = np.resize(render_theme(theme_name), len(track))
     music = _duck_track(music, segments, MUSIC_DUCKING_DB, MUSIC_RAMP_SECONDS)
-    return normalize_loudness(track + apply_fades(music, MUSIC_FADE_SECONDS, MUSIC_FADE_SECONDS))
+    room_tone = np.random.default_rng(0).normal(0, ROOM_TONE_RMS, len(track))
+    background = apply_fades(music + room_tone, MUSIC_FADE_SECONDS, MUSIC_FADE_SECONDS)
+    return normalize_loudness(track + background)
 
 
 def mix_page(segments: Sequence[Segment]) -> FloatArray:

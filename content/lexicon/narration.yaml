@@ -1,0 +1,5 @@
+bowtie: '(((b ow) 1) ((t ay) 1))'
+bumblebee: '(((b ah m) 1) ((b ax l) 0) ((b iy) 0))'
+haven't: '(((hh ae) 1) ((v ax n t) 0))'
+isn't: '(((ih) 1) ((z ax n t) 0))'
+sapling: '(((s ae p) 1) ((l ih ng) 0))'
