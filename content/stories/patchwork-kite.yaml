@@ -5,7 +5,7 @@ question: Why do you think “sorry” was so hard for Juniper to say? What else
 coverPage: 8
 theme: meadow
 pages:
-  - picture: In a field of tulips near a windmill, Willow the cat hands her yellow kite to Juniper the fox and raises a warning paw. A colorful checked blanket lies on the grass.
+  - picture: In a field of tulips near a windmill, Willow the cat hands her yellow kite to Juniper the fox and raises a warning paw. Her speech bubble shows a crossed-out kite, and a colorful checked blanket lies on the grass.
     sentences:
       - text: Willow the cat had a new yellow kite.
       - text: She had made it all by herself.
@@ -43,7 +43,7 @@ pages:
         minDurationSec: 90
       - text: She did not even take her sandwich.
         minDurationSec: 120
-  - picture: Close up, Juniper the fox sits sadly hugging her colorful checked blanket, face to face with one red tulip.
+  - picture: Close up, Juniper the fox sits sadly hugging her colorful checked blanket, face to face with one red tulip. She thinks of Willow the cat crying over the torn kite.
     sentences:
       - text: Juniper hugged her favorite blanket. It did not help.
       - text: The stuck word felt as big as a melon.
