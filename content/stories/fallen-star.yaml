@@ -44,7 +44,7 @@ pages:
       - text: It was a bad night for the cabbages.
         minDurationSec: 120
         effect: bump
-  - picture: Among the squashed cabbages, Hazel the hedgehog sits beside the star, which has turned pale and dim, and calls out. Behind her, two ears and a beak poke out of a very small bush.
+  - picture: Among the squashed cabbages, Hazel the hedgehog sits beside the star, which has turned pale and dim, and calls out. Behind her, antlers, two pairs of eyes and a beak poke out of a very small bush.
     sentences:
       - text: Now the star was starting to fade.
       - text: Hazel pushed and pulled. It did not move.
