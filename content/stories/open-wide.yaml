@@ -40,7 +40,7 @@ pages:
       - text: But Sunny politely shook his head.
       - text: He could feel another roar coming.
         minDurationSec: 105
-  - picture: Sunny the lion leans over and whispers behind his paw. Doctor Timber the beaver listens kindly and takes hold of the arm of the chair.
+  - picture: Sunny the lion leans over and whispers behind his paw; his speech bubble shows him roaring. Doctor Timber the beaver listens kindly and takes hold of the arm of the chair.
     sentences:
       - text: “There’s no hurry. You can tell me anything.”
         speaker: beaver
