@@ -20,7 +20,7 @@ export const textVariants = {
   bodyBold: { fontFamily: fontFamilies.bodyBold, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: fontFamilies.body, fontSize: 14, lineHeight: 19 },
   smallBold: { fontFamily: fontFamilies.bodyBold, fontSize: 14, lineHeight: 19 },
-  tileName: { fontFamily: fontFamilies.bodyBold, fontSize: 14, lineHeight: 16 },
+  tileName: { fontFamily: fontFamilies.bodyBold, fontSize: 13, lineHeight: 16 },
 };
 
 export const maxFontScales = { child: 1.3, parent: 2 };

@@ -5,7 +5,7 @@ import { getEdgeId } from '../../domain/stickerAlbum';
 import { colors, radii, rarityColors, shadows, stickerEdgeGradients } from '../../theme';
 
 /** A card with the border of `rarity`, inside a silver or gold edge when `count` has earned one. */
-export function StickerFrame({ rarity, count, edgeWidth = 7, style, children }) {
+export function StickerFrame({ rarity, count, edgeWidth = 6, style, children }) {
   const { main, tint } = rarityColors[rarity];
   const edgeId = getEdgeId(count);
   const colorStyle = { borderColor: main, backgroundColor: tint };

@@ -42,13 +42,7 @@ export function OutfitTile({
     >
       <View style={isLocked && styles.lockedPicture}>{renderPicture(isTablet ? 104 : 60)}</View>
       {caption && (
-        <AppText
-          variant="tileName"
-          align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          style={styles.caption}
-        >
+        <AppText variant="tileName" align="center" style={styles.caption}>
           {caption}
         </AppText>
       )}

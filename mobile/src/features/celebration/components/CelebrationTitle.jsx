@@ -20,8 +20,6 @@ export function CelebrationTitle({ text }) {
         role="heading"
         color={colors.textOnDark}
         align="center"
-        numberOfLines={2}
-        adjustsFontSizeToFit
       >
         {text}
       </AppText>

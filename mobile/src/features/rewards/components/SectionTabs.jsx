@@ -5,8 +5,10 @@ import { Illustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { Touchable } from '../../../components/shared/Touchable';
 import { colors, radii, sizes, spacing } from '../../../theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 
 export function SectionTabs({ sections, selectedSection, onSelect }) {
+  const flexDirection = useIsTextLarge() ? 'column' : 'row';
   return (
     <Row role="tablist" gap={0} style={styles.tabs}>
       {sections.map((section) => {
@@ -18,16 +20,10 @@ export function SectionTabs({ sections, selectedSection, onSelect }) {
             aria-label={section.label}
             aria-selected={isSelected}
             onPress={() => onSelect(section)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, { flexDirection }, isSelected && styles.selectedTab]}
           >
             <Illustration imageKey={section.imageKey} size={30} />
-            <AppText
-              variant="labelSmall"
-              color={isSelected ? colors.primary : colors.textOnDark}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
-            >
+            <AppText variant="labelSmall" color={isSelected ? colors.primary : colors.textOnDark}>
               {section.label}
             </AppText>
           </Touchable>
@@ -41,15 +37,11 @@ const styles = StyleSheet.create({
   tabs: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.glassDark },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     minHeight: sizes.childTarget,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
   selectedTab: { backgroundColor: colors.card },
-  label: { flexShrink: 1 },
 });

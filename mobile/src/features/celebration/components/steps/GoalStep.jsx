@@ -80,7 +80,7 @@ export function GoalStep({ step: { goal, arrivalsMs, fullMs } }) {
       hasConfetti={isFull}
       renderStage={renderStage}
     >
-      <StepCaption name={goal.title} detail={`${goal.targetStars} stars! Show your grown-up.`} />
+      <StepCaption name={goal.title} detail={`${goal.targetStars} stars!\nShow your grown-up.`} />
     </StepLayout>
   );
 }

@@ -21,13 +21,7 @@ export function BadgeTile({ badge, earned, progress, onPress }) {
       style={[styles.tile, earned && styles.earnedTile]}
     >
       <BadgeArt badge={badge} isEarned={Boolean(earned)} size={isTablet ? 140 : 88} />
-      <AppText
-        variant="tileName"
-        align="center"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.name}
-      >
+      <AppText variant="tileName" align="center" style={styles.name}>
         {badge.name}
       </AppText>
       {earned ? (

@@ -9,6 +9,7 @@ import { findEarnedBadge, getBadgeProgress } from '../../../../domain/badges';
 import { useTabBarInset } from '../../../../hooks/useTabBarInset';
 import { selectToday } from '../../../../store/slices/clockSlice';
 import { spacing } from '../../../../theme';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { CollectionHeading } from '../CollectionHeading';
 import { BadgeDetail } from './BadgeDetail';
 import { BadgeTile } from './BadgeTile';
@@ -23,6 +24,7 @@ export function BadgeWall({ record }) {
   const today = useSelector(selectToday);
   const [openedEntry, setOpenedEntry] = useState(null);
   const paddingBottom = useTabBarInset();
+  const columnCount = useIsTextLarge() ? 2 : 3;
   const entries = BADGES.map((badge) => ({
     badge,
     earned: findEarnedBadge(record.badges, badge.id),
@@ -41,7 +43,7 @@ export function BadgeWall({ record }) {
                 title={title}
                 progress={{ value: earnedCount, target: groupEntries.length }}
               />
-              <Grid columnCount={3} gap={spacing.sm}>
+              <Grid columnCount={columnCount} gap={spacing.sm}>
                 {groupEntries.map((entry) => (
                   <BadgeTile
                     key={entry.badge.id}

@@ -1,17 +1,19 @@
 import { UNLOCKABLES } from '../../../../catalog/unlockables';
-import { Grid } from '../../../../components/shared/Grid';
+import { ChoiceGrid } from '../../../../components/shared/ChoiceGrid';
 import { Icon } from '../../../../components/shared/Icon';
 import { OutfitTile, UnlockableTile } from '../../../../components/shared/UnlockableTile';
 import { isEquipped } from '../../../../domain/outfit';
 import { isUnlocked } from '../../../../domain/unlocks';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { useOutfit } from '../../../../hooks/useOutfit';
 import { useServices } from '../../../../services/ServicesContext';
-import { colors, spacing } from '../../../../theme';
+import { colors } from '../../../../theme';
 
 /** The items of one slot. A tap on a locked item says at which level it unlocks. */
 export function OutfitOptions({ child, slot }) {
   const { audio } = useServices();
   const { wearItem, removeCosmetic } = useOutfit(child.id);
+  const { isTablet } = useLayoutSize();
   const items = UNLOCKABLES.filter((item) => (item.slot ?? item.kind) === slot.id);
 
   function selectItem(item) {
@@ -24,7 +26,7 @@ export function OutfitOptions({ child, slot }) {
   }
 
   return (
-    <Grid role="radiogroup" aria-label={slot.label} columnCount={4} gap={spacing.sm}>
+    <ChoiceGrid role="radiogroup" aria-label={slot.label} minTileWidth={isTablet ? 128 : 80}>
       {items[0].kind === 'cosmetic' && (
         <OutfitTile
           aria-label="None"
@@ -43,6 +45,6 @@ export function OutfitOptions({ child, slot }) {
           onPress={() => selectItem(item)}
         />
       ))}
-    </Grid>
+    </ChoiceGrid>
   );
 }

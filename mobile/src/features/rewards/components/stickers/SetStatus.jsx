@@ -4,19 +4,21 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { colors, gradients, radii, spacing } from '../../../../theme';
+import { TILE_GAP } from '../../hooks/useAlbumLayout';
 
 const INCOMPLETE_GRADIENT = [colors.lockedTint, colors.lockedTint];
 
 /** A set's trophy, which is a silhouette until the set is complete. */
-export function SetStatus({ progress: { value, target, isComplete }, pictureSize }) {
+export function SetStatus({ progress: { value, target, isComplete }, layout }) {
+  const sizeStyle = { width: 2 * layout.tileWidth + TILE_GAP, height: layout.tileHeight };
   return (
     <LinearGradient
       colors={isComplete ? gradients.button : INCOMPLETE_GRADIENT}
-      style={styles.card}
+      style={[styles.card, sizeStyle]}
     >
       <Illustration
         imageKey="icons/trophy"
-        size={pictureSize}
+        size={layout.artSize}
         tintColor={isComplete ? undefined : colors.silhouette}
       />
       <AppText
@@ -32,7 +34,6 @@ export function SetStatus({ progress: { value, target, isComplete }, pictureSize
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

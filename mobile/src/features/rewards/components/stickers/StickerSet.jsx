@@ -25,7 +25,7 @@ export const StickerSet = memo(function StickerSet({ set, ownedStickers, onOpenS
             onPress={() => onOpenSticker(sticker)}
           />
         ))}
-        <SetStatus progress={progress} pictureSize={layout.artSize} />
+        <SetStatus progress={progress} layout={layout} />
       </View>
     </ContentColumn>
   );

@@ -43,8 +43,6 @@ export function StickerTile({
           variant="tileName"
           color={owned ? colors.text : colors.textSecondary}
           align="center"
-          numberOfLines={name.includes(' ') ? 2 : 1}
-          adjustsFontSizeToFit
           style={styles.name}
         >
           {owned ? name : '?'}
@@ -67,7 +65,7 @@ export function StickerTile({
 }
 
 const styles = StyleSheet.create({
-  name: { marginVertical: 2, paddingHorizontal: 3 },
+  name: { marginVertical: 2, paddingHorizontal: 1 },
   mark: { position: 'absolute', top: -6, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   newMark: { left: -spacing.xs, transform: [{ rotate: '-8deg' }] },
   countMark: { right: -spacing.xs },
