@@ -7,9 +7,9 @@ import {
   passGate,
   pressButton,
   pressControl,
-  startSession,
 } from '../support/app';
-import { SCREENSHOT_NOW, skipBrushingTime } from '../support/screenshots';
+import { completeSession } from '../support/completeSession';
+import { SCREENSHOT_NOW } from '../support/screenshots';
 
 const FREE_SESSION_MODES = ['Story Time', 'Sing Along', 'Fun Facts', 'Fun Mode', 'Story Time'];
 const PARENT_ROWS = [
@@ -22,7 +22,6 @@ const PARENT_ROWS = [
   'Terms',
   'About',
 ];
-const SKIPPED_MS = 28_000;
 
 /** Returns a live set of the hosts of all HTTP and WebSocket requests. Data URLs have no host. */
 function recordHosts(page) {
@@ -44,15 +43,6 @@ async function addFirstChild(page) {
   await page.getByLabel('Name').fill('Maya');
   await pressControl(page, 'radio', /^2021/);
   await pressButton(page, 'Save');
-}
-
-async function completeSession(page, modeTitle) {
-  await startSession(page, modeTitle);
-  while (await page.getByRole('timer').isVisible()) {
-    await skipBrushingTime(page, SKIPPED_MS);
-  }
-  await pressButton(page, 'Skip');
-  await pressButton(page, 'Done');
 }
 
 async function visitParentScreens(page) {

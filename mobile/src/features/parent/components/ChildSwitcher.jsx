@@ -8,7 +8,8 @@ import { colors, radii, sizes, spacing } from '../../../theme';
 /** The width of one child's tab without a name, including the gap after it. */
 export const CHILD_TAB_WIDTH = sizes.parentTarget + spacing.xs;
 
-export function ChildSwitcher({ records, selectedChildId, showsAllNames, maxNameWidth, onSelect }) {
+/** `nameDisplay` is 'all', 'selected' or 'none'. */
+export function ChildSwitcher({ records, selectedChildId, nameDisplay, maxNameWidth, onSelect }) {
   return (
     <ScrollView
       horizontal
@@ -27,10 +28,13 @@ export function ChildSwitcher({ records, selectedChildId, showsAllNames, maxName
             aria-label={child.name}
             aria-selected={isSelected}
             onPress={() => onSelect(child.id)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[
+              styles.tab,
+              isSelected && (nameDisplay === 'none' ? styles.ringedTab : styles.selectedTab),
+            ]}
           >
             <AvatarPortrait avatarId={child.avatarId} size={sizes.parentTarget - 2 * spacing.xs} />
-            {(isSelected || showsAllNames) && (
+            {(nameDisplay === 'all' || (nameDisplay === 'selected' && isSelected)) && (
               <AppText
                 variant="labelSmall"
                 color={isSelected ? colors.text : colors.textOnDark}
@@ -58,5 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glassDark,
   },
   selectedTab: { backgroundColor: colors.card },
+  ringedTab: { backgroundColor: colors.mintLight },
   name: { paddingHorizontal: spacing.sm },
 });

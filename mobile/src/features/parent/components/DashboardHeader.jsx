@@ -12,28 +12,42 @@ const TITLE_ROW_FIXED_WIDTH = sizes.childTarget + 2 * (spacing.md + spacing.ms);
 const MIN_NAME_WIDTH = 68;
 const OWN_ROW_NAME_WIDTH = 96;
 
+/** `spareWidth` is what remains of the title row after the title and every portrait. */
+function getNameDisplay(spareWidth) {
+  if (spareWidth < 0) {
+    return 'all';
+  }
+  return spareWidth >= MIN_NAME_WIDTH ? 'selected' : 'none';
+}
+
 /** The switcher sits beside the title when it fits there, and on its own row otherwise. */
 export function DashboardHeader({ records, selectedChild, today, onSelectChild, onBack }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.child);
   const { contentWidth } = useLayoutSize();
-  const nameWidth =
+  const spareWidth =
     contentWidth -
     TITLE_ROW_FIXED_WIDTH -
     TITLE_WIDTH * fontScale -
     records.length * CHILD_TAB_WIDTH;
-  const isInline = nameWidth >= MIN_NAME_WIDTH;
+  const isInline = spareWidth >= 0;
+  const nameDisplay = getNameDisplay(spareWidth);
   const switcher = selectedChild && (
     <ChildSwitcher
       records={records}
       selectedChildId={selectedChild.id}
-      showsAllNames={!isInline}
-      maxNameWidth={isInline ? nameWidth : OWN_ROW_NAME_WIDTH * fontScale}
+      nameDisplay={nameDisplay}
+      maxNameWidth={isInline ? spareWidth : OWN_ROW_NAME_WIDTH * fontScale}
       onSelect={onSelectChild}
     />
   );
   return (
     <MaxFontScaleContext value={maxFontScales.child}>
-      <GradientHeader title="Parents" onBack={onBack} trailing={isInline && switcher}>
+      <GradientHeader
+        title="Parents"
+        subtitle={nameDisplay === 'none' && selectedChild?.name}
+        onBack={onBack}
+        trailing={isInline && switcher}
+      >
         {!isInline && switcher}
         {selectedChild && <SummaryTiles child={selectedChild} today={today} />}
       </GradientHeader>

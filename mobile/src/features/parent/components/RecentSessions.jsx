@@ -39,7 +39,7 @@ function SessionRow({ session, today, is24Hour }) {
   return (
     <MenuRow
       leading={
-        <Illustration imageKey={imageKey} size={48} resizeMode="cover" style={styles.thumbnail} />
+        <Illustration imageKey={imageKey} size={48} resizeMode="cover" resizeMethod="resize" style={styles.thumbnail} />
       }
       title={title}
       detail={detail}

@@ -12,7 +12,7 @@ function SummaryTile({ value, caption }) {
       <AppText variant="heading" color={colors.textOnDark} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
-      <AppText variant="small" color={colors.textOnDark}>
+      <AppText variant="small" color={colors.textOnDark} align="center">
         {caption}
       </AppText>
     </View>
@@ -39,10 +39,10 @@ export function SummaryTiles({ child, today }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.parentCard,
     backgroundColor: colors.glassDark,
   },

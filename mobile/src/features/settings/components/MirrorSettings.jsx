@@ -12,7 +12,7 @@ import { selectSettings, updateSettings } from '../../../store/slices/settingsSl
 
 function describeMirror(isMirrorEnabled, isBlocked) {
   if (!isMirrorEnabled) {
-    return 'Off: the buddy brushes along';
+    return 'Off: shows the buddy';
   }
   return isBlocked ? 'Needs camera permission' : 'On while brushing';
 }

@@ -4,10 +4,10 @@ import { z } from 'zod';
 
 import { Button } from '../../../components/shared/Button';
 import { GradientHeader } from '../../../components/shared/GradientHeader';
+import { IllustratedText } from '../../../components/shared/IllustratedText';
 import { MenuGroup } from '../../../components/shared/MenuGroup';
 import { MenuRow } from '../../../components/shared/MenuRow';
 import { Screen } from '../../../components/shared/Screen';
-import { StateView } from '../../../components/shared/StateView';
 import { TextField } from '../../../components/shared/TextField';
 import { useForm } from '../../../hooks/useForm';
 import { useSave } from '../../../hooks/useSave';
@@ -19,7 +19,7 @@ const confirmationSchema = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .pipe(z.literal(CONFIRMATION_WORD, `Type the word ${CONFIRMATION_WORD} first.`)),
+    .refine((word) => word === CONFIRMATION_WORD, `Type the word ${CONFIRMATION_WORD} first.`),
 });
 
 export function EraseDataScreen({ navigation }) {
@@ -61,12 +61,12 @@ export function EraseDataScreen({ navigation }) {
         />
       }
     >
-      <StateView
-        imageKey="spots/erase"
-        title="Start over?"
-        message="This removes every profile, with its sessions, stars, stickers and reminders. It can’t be undone."
-      />
       <MenuGroup>
+        <IllustratedText
+          imageKey="spots/erase"
+          title="This can’t be undone"
+          text="It removes every profile, with its sessions, stars, stickers and reminders."
+        />
         <MenuRow
           icon="restore"
           tone="mint"

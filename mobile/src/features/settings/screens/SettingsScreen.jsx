@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }) {
           icon="trash-can"
           tone="danger"
           title="Erase all data"
-          detail="Remove every profile from this phone"
+          detail="Remove every profile"
           onPress={() => navigation.navigate('EraseData')}
         />
       </MenuGroup>
