@@ -5,16 +5,10 @@ import { WornCosmetic } from './cosmetics/WornCosmetic.jsx';
 import { EXPRESSIONS } from './face/expressions.js';
 import { Face } from './face/Face.jsx';
 import { FacePlane } from './face/FacePlane.jsx';
-import { getEntry } from './getEntry.js';
 import { FoamyToothbrush } from './parts/FoamyToothbrush.jsx';
 import { resolvePose } from './poses/resolvePose.js';
+import { resolveEntry } from './resolveEntry.js';
 import { SPECIES } from './species/index.js';
-
-/** Returns the entry of `table` for a key, or for `{ base, ...overrides }`. */
-function resolveEntry(table, input, propName) {
-  const { base, ...overrides } = typeof input === 'object' ? input : { base: input };
-  return { ...getEntry(table, base, propName), ...overrides };
-}
 
 /** One of the 20 animals, about 400 units tall, with its origin between the feet. See docs/art.md. */
 export function Character({

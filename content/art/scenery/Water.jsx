@@ -1,5 +1,4 @@
-import { useId } from 'react';
-
+import { Clip } from '../characters/parts/Clip.jsx';
 import { GradientPath } from '../shared/GradientPath.jsx';
 import { Scatter } from '../shared/Scatter.jsx';
 import { StrokedPath } from '../shared/StrokedPath.jsx';
@@ -12,17 +11,13 @@ export function Water({
   rippleColor = '#FFFFFF',
   seed = 1,
 }) {
-  const id = useId();
   const [left, top, width, height] = area;
   const shape = outline ?? `M${left} ${top}h${width}v${height}h${-width}Z`;
   return (
     <g>
-      <clipPath id={id}>
-        <path d={shape} />
-      </clipPath>
       <StrokedPath d={shape} color={rippleColor} width={10} opacity={0.5} />
       <GradientPath d={shape} colors={colors} />
-      <g clipPath={`url(#${id})`}>
+      <Clip d={shape}>
         <Scatter
           area={area}
           count={Math.ceil((width * height) / 11000)}
@@ -38,7 +33,7 @@ export function Water({
             />
           )}
         </Scatter>
-      </g>
+      </Clip>
     </g>
   );
 }

@@ -18,8 +18,8 @@ export function buildScallopPath({ radiusX, radiusY, lobeCount, seed }) {
   const random = createRandom(seed);
   const points = Array.from({ length: lobeCount }, (_, index) => {
     const angle = ((index + random() * 0.5) / lobeCount) * 2 * Math.PI;
-    const reach = 0.86 + random() * 0.1;
-    return [Math.cos(angle) * radiusX * reach, Math.sin(angle) * radiusY * reach];
+    const radiusFactor = 0.86 + random() * 0.1;
+    return [Math.cos(angle) * radiusX * radiusFactor, Math.sin(angle) * radiusY * radiusFactor];
   });
   const arcs = points.map(([x, y], index) => {
     const [previousX, previousY] = points.at(index - 1);

@@ -1,6 +1,6 @@
 import { EXPRESSIONS } from '../characters/face/expressions.js';
 import { Face } from '../characters/face/Face.jsx';
-import { getEntry } from '../characters/getEntry.js';
+import { resolveEntry } from '../characters/resolveEntry.js';
 import { createSpecies } from '../characters/species/createSpecies.js';
 import { Transform } from './Transform.jsx';
 
@@ -15,7 +15,7 @@ export function ExpressiveFace({ expression, gaze, ...transform }) {
     <Transform {...transform}>
       <Face
         species={NOSELESS_SPECIES}
-        expression={getEntry(EXPRESSIONS, expression, 'expression')}
+        expression={resolveEntry(EXPRESSIONS, expression, 'expression')}
         gaze={gaze}
       />
     </Transform>

@@ -9,7 +9,6 @@ const FUR = '#C27E42';
 const MUZZLE = '#FADFB5';
 
 export const bear = createSpecies({
-  sceneScale: 1.18,
   headBounds: { y: -22, radius: 160 },
   colors: { fur: FUR, belly: MUZZLE, pad: MUZZLE },
   torsoPath: mirrorPath('M0-190C48-190 74-160 85-114C96-56 62-26 0-26'),

@@ -13,7 +13,6 @@ const MUZZLE = '#F2C998';
 const DARK_FUR = '#6E3F35';
 
 export const beaver = createSpecies({
-  sceneScale: 0.98,
   headBounds: { y: -10, radius: 148 },
   colors: { fur: FUR, belly: '#E3AE78', foot: DARK_FUR, pad: MUZZLE },
   torsoPath: mirrorPath('M0-190C44-190 64-160 76-116C92-58 62-31 0-31'),

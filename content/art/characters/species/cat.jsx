@@ -12,7 +12,6 @@ const STRIPES = '#7C7FBD';
 const BIB = '#FBF8FF';
 
 export const cat = createSpecies({
-  sceneScale: 0.95,
   headBounds: { y: -24, radius: 162 },
   colors: { fur: FUR, belly: BIB, paw: BIB },
   headPath: mirrorPath('M0-94C66-94 116-60 125 8C132 68 76 100 0 100'),

@@ -12,7 +12,6 @@ const FUR = '#E0995A';
 const HOOVES = '#6B4140';
 
 export const deer = createSpecies({
-  sceneScale: 1.08,
   headBounds: { y: -44, radius: 182 },
   colors: { fur: FUR, paw: HOOVES },
   armType: 'hoof',

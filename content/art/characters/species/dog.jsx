@@ -10,7 +10,6 @@ const FUR = '#F2BC72';
 const PATCH = '#A5633A';
 
 export const dog = createSpecies({
-  sceneScale: 1,
   headBounds: { y: -8, radius: 162 },
   colors: { fur: FUR, paw: CREAM },
   headPath: mirrorPath('M0-100C62-100 104-64 113 4C122 70 74 100 0 100'),

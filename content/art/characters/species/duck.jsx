@@ -6,7 +6,6 @@ const FEATHERS = '#FFDB43';
 const BILL = '#FF9430';
 
 export const duck = createSpecies({
-  sceneScale: 0.85,
   headBounds: { y: -20, radius: 144 },
   colors: { fur: FEATHERS, belly: '#FFF3B0', feathers: '#FFC629', leg: BILL, foot: BILL },
   armType: 'wing',

@@ -6,7 +6,6 @@ import { createSpecies } from './createSpecies.js';
 const SKIN = '#9DBCEB';
 
 export const elephant = createSpecies({
-  sceneScale: 1.35,
   headBounds: { y: -14, radius: 210 },
   colors: { fur: SKIN, belly: '#D3E4FB', pad: '#FFD9E2' },
   armType: 'stump',

@@ -9,7 +9,6 @@ const FUR = '#FF8636';
 const SOCKS = '#6B3540';
 
 export const fox = createSpecies({
-  sceneScale: 1,
   headBounds: { y: -44, radius: 172 },
   colors: { fur: FUR, paw: SOCKS },
   headPath: mirrorPath(

@@ -8,7 +8,6 @@ const SPOTS = '#4DB843';
 const BELLY = '#DDF7A1';
 
 export const frog = createSpecies({
-  sceneScale: 0.78,
   headBounds: { y: 4, radius: 148 },
   colors: { fur: SKIN, belly: BELLY, foot: SPOTS },
   armType: 'frog',

@@ -31,7 +31,6 @@ function Spikes({ y, radiusX, radiusY, lobeCount }) {
 }
 
 export const hedgehog = createSpecies({
-  sceneScale: 0.8,
   headBounds: { y: -10, radius: 166 },
   colors: { fur: SKIN, paw: '#EDBF8A', pad: '#C98A62', foot: '#DDA571' },
   headPath: mirrorPath('M0-94C62-94 106-56 113 8C119 70 72 100 0 100'),

@@ -1,4 +1,3 @@
-import { getEntry } from '../getEntry.js';
 import { bear } from './bear.jsx';
 import { beaver } from './beaver.jsx';
 import { cat } from './cat.jsx';
@@ -42,8 +41,3 @@ export const SPECIES = {
   elephant,
   lion,
 };
-
-/** Returns the size of a species relative to the fox, for scenes with several animals. */
-export function getSpeciesScale(speciesId) {
-  return getEntry(SPECIES, speciesId, 'species').sceneScale;
-}

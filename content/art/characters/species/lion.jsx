@@ -14,7 +14,6 @@ const MANE = '#DE6A28';
 const INNER_MANE = '#F28C33';
 
 export const lion = createSpecies({
-  sceneScale: 1.12,
   headBounds: { y: -4, radius: 168 },
   colors: { fur: FUR, pad: INNER_MANE },
   headPath: mirrorPath('M0-94C62-94 104-58 111 6C117 70 70 100 0 100'),

@@ -9,7 +9,6 @@ import { createSpecies } from './createSpecies.js';
 const FUR = '#BDB2C9';
 
 export const mouse = createSpecies({
-  sceneScale: 0.66,
   headBounds: { y: -40, radius: 186 },
   colors: { fur: FUR, belly: '#FFF3F4', paw: '#FFC4D2', pad: '#FF94B2' },
   torsoPath: mirrorPath('M0-190C40-190 60-160 71-114C82-58 56-30 0-30'),

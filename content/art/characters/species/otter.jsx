@@ -11,7 +11,6 @@ const FUR = '#A0765F';
 const BIB = '#F8E7D2';
 
 export const otter = createSpecies({
-  sceneScale: 0.96,
   headBounds: { y: -4, radius: 154 },
   colors: { fur: FUR, belly: BIB, paw: '#6E5049' },
   headPath: mirrorPath('M0-90C72-90 120-54 126 12C131 70 76 100 0 100'),

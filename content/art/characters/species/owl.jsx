@@ -11,7 +11,6 @@ const WINGS = '#8050C4';
 const TALONS = '#FFB02E';
 
 export const owl = createSpecies({
-  sceneScale: 0.92,
   headBounds: { y: -26, radius: 162 },
   colors: {
     fur: FEATHERS,

@@ -10,7 +10,6 @@ const FUR = '#FFFDFA';
 const PATCH = '#483D6B';
 
 export const panda = createSpecies({
-  sceneScale: 1.12,
   headBounds: { y: -22, radius: 160 },
   colors: { fur: FUR, belly: FUR, arm: '#554A7B', leg: '#41365F', foot: '#554A7B' },
   torsoPath: mirrorPath('M0-190C48-190 72-160 83-114C94-56 62-27 0-27'),

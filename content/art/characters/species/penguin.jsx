@@ -7,7 +7,6 @@ const FEATHERS = '#435AA8';
 const FEET = '#FFA12E';
 
 export const penguin = createSpecies({
-  sceneScale: 0.9,
   headBounds: { y: -12, radius: 142 },
   colors: { fur: FEATHERS, belly: WHITE, leg: FEET, foot: FEET },
   armType: 'flipper',

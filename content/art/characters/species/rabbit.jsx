@@ -9,7 +9,6 @@ import { createSpecies } from './createSpecies.js';
 const FUR = '#F0E6FE';
 
 export const rabbit = createSpecies({
-  sceneScale: 0.9,
   headBounds: { y: -70, radius: 182 },
   colors: { fur: FUR, belly: WHITE },
   headPath: mirrorPath('M0-98C58-98 98-62 108-10C138 48 96 100 0 100'),

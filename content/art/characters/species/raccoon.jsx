@@ -11,7 +11,6 @@ const MASK = '#4A4168';
 const LIGHT_FUR = '#F7F3FB';
 
 export const raccoon = createSpecies({
-  sceneScale: 0.96,
   headBounds: { y: -16, radius: 160 },
   colors: { fur: FUR, belly: '#E6E2F0', paw: MASK },
   headPath: mirrorPath(

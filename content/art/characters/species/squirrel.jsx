@@ -12,7 +12,6 @@ const FUR = '#DE6B3A';
 const LIGHT_FUR = '#F7A467';
 
 export const squirrel = createSpecies({
-  sceneScale: 0.82,
   headBounds: { y: -42, radius: 160 },
   colors: { fur: FUR, pad: CREAM },
   headPath: mirrorPath('M0-96C54-96 94-64 104-12C136 44 98 100 0 100'),

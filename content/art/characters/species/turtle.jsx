@@ -28,7 +28,6 @@ function Shell() {
 }
 
 export const turtle = createSpecies({
-  sceneScale: 0.88,
   headBounds: { y: 34, radius: 174 },
   colors: { fur: SKIN, belly: PLASTRON, pad: '#D9F7C9' },
   footType: 'stump',

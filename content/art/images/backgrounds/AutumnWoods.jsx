@@ -24,7 +24,7 @@ import { TreeLine } from '../../scenery/TreeLine.jsx';
 import { Transform } from '../../shared/Transform.jsx';
 import { Pumpkin } from '../foods/fruits.jsx';
 
-function Distance() {
+function DistantLandscape() {
   return (
     <>
       <Sky colors={['#FFB98A', '#FFDFA3', '#FFF6D1']} horizonY={820} />
@@ -50,7 +50,7 @@ function Distance() {
 export function AutumnWoods() {
   return (
     <>
-      <Distance />
+      <DistantLandscape />
       <Hill
         ridge={[970, 990, 985, 975, 990]}
         color="#F2B654"

@@ -27,7 +27,7 @@ import { COLORS } from '../../shared/propColors.js';
 import { Scatter } from '../../shared/Scatter.jsx';
 import { ShadedOval } from '../../shared/ShadedOval.jsx';
 
-function Distance() {
+function DistantLandscape() {
   return (
     <>
       <Sky horizonY={820} />
@@ -62,7 +62,7 @@ function Distance() {
 export function SunnyMeadow() {
   return (
     <>
-      <Distance />
+      <DistantLandscape />
       <Hill
         ridge={[990, 965, 990, 975, 950]}
         color="#93E27F"

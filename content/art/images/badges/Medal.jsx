@@ -1,5 +1,4 @@
-import { useId } from 'react';
-
+import { Clip } from '../../characters/parts/Clip.jsx';
 import { Gem } from '../../props/Gem.jsx';
 import { GoldStar } from '../../props/GoldStar.jsx';
 import { JeweledCrown } from '../../props/JeweledCrown.jsx';
@@ -24,7 +23,6 @@ const FLANKS = { laurel: Laurel, wing: MedalWing };
 
 /** A badge. The children are its emblem: centered on the origin and clipped to radius 104. */
 export function Medal({ frame, metal, fieldColors, children }) {
-  const clipId = useId();
   const Flank = FLANKS[metal.flank];
   return (
     <Canvas width={384} height={384}>
@@ -40,10 +38,7 @@ export function Medal({ frame, metal, fieldColors, children }) {
           edgeColor={metal.edgeColor}
           depth={11}
         />
-        <clipPath id={clipId}>
-          <path d={frame.field} />
-        </clipPath>
-        <g clipPath={`url(#${clipId})`}>
+        <Clip d={frame.field}>
           <BackdropDisk colors={fieldColors} scale={1.5} hasRays />
           {children}
           <StrokedPath
@@ -53,7 +48,7 @@ export function Medal({ frame, metal, fieldColors, children }) {
             opacity="0.18"
             transform="translate(0 5)"
           />
-        </g>
+        </Clip>
         <StrokedPath d={frame.field} color={metal.edgeColor} width={5} />
         {CRESTS[metal.crest]?.(metal)}
         <Sparkle x={-84} y={-88} scale={1.5} />

@@ -69,7 +69,7 @@ export function Bathroom() {
       <Bathtub x={130} y={800} />
       <PedestalSink x={1060} y={800} />
       <ellipse cx={600} cy={836} rx={270} ry={44} fill="#E6DBFF" stroke="#FFFFFF" strokeWidth={9} />
-      {/* The wash lowers the contrast behind the avatar and the mouth diagram. */}
+      {/* The translucent overlay lowers the contrast behind the avatar and the mouth diagram. */}
       <rect width={1200} height={900} fill="#CFF1F5" fillOpacity={0.34} />
       <LightRays x={190} y={200} rotation={-42} opacity={0.25} />
       <FloatingBubbles area={[380, 30, 480, 340]} count={9} opacity={0.7} />

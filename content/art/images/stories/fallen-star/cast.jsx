@@ -1,5 +1,5 @@
 import { Character } from '../../../characters/Character.jsx';
-import { SPECIES } from '../../../characters/species/index.js';
+import { dressSpecies } from '../../../characters/dressSpecies.jsx';
 import { Antennae } from '../../../props/Antennae.jsx';
 import { SmallBlossom } from '../../../props/SmallBlossom.jsx';
 import { darkenColor } from '../../../shared/mixColors.js';
@@ -13,7 +13,6 @@ import { PALETTE } from './palette.js';
 function Overalls() {
   return (
     <g>
-      <rect x={-120} y={-200} width={240} height={200} fill={PALETTE.sweater} />
       <path d="M-120-92H-42V-134H42V-92H120V0H-120Z" fill={PALETTE.overalls} />
       <StrokedPath d="M-32-130L-38-180M32-130L38-180" color={PALETTE.overalls} width={14} />
       <SmallBlossom y={-108} scale={0.7} color="#FFFFFF" />
@@ -22,15 +21,14 @@ function Overalls() {
   );
 }
 
+const DRESSED_HEDGEHOG = dressSpecies('hedgehog', {
+  color: PALETTE.sweater,
+  markings: <Overalls />,
+});
+
 export function Hazel(props) {
-  const colors = {
-    ...SPECIES.hedgehog.colors,
-    arm: PALETTE.sweater,
-    leg: darkenColor(PALETTE.overalls, 0.1),
-  };
-  return (
-    <Character species={{ base: 'hedgehog', colors, torsoMarkings: <Overalls /> }} {...props} />
-  );
+  const colors = { ...DRESSED_HEDGEHOG.colors, leg: darkenColor(PALETTE.overalls, 0.1) };
+  return <Character species={{ ...DRESSED_HEDGEHOG, colors }} {...props} />;
 }
 
 export function Fern(props) {

@@ -30,7 +30,7 @@ function Petal({ lightness, ...transform }) {
 }
 
 /** Origin at its base; 280 units wide and 140 high. */
-export function BestFlower(transform) {
+export function PinkLily(transform) {
   return (
     <Transform {...transform}>
       {PETAL_ANGLES.map((angle) => (
@@ -45,7 +45,7 @@ export function BestFlower(transform) {
   );
 }
 
-export function BestFlowerFromAbove(transform) {
+export function PinkLilyFromAbove(transform) {
   return (
     <Transform {...transform}>
       <circle cx={14} cy={18} r={122} fill={PALETTE.reed} opacity={0.3} />
@@ -95,7 +95,7 @@ export function DistantLilyPad(transform) {
     <Transform {...transform}>
       <Glow y={-60} radius={480} radiusY={330} color="#FFFBD0" opacity={0.9} />
       <BigLilyPad flattening={0.24}>
-        <BestFlower x={50} scale={1.45} />
+        <PinkLily x={50} scale={1.45} />
       </BigLilyPad>
     </Transform>
   );

@@ -8,7 +8,7 @@ import { Transform } from '../../../shared/Transform.jsx';
 import { buildBandPath, sampleRibbon, splitStripes } from './ribbon.js';
 
 /** Maps a drawing of a scarf 100 units wide onto `section`. */
-function AtSection({ section: { x, y, width, heading }, children }) {
+function SectionTransform({ section: { x, y, width, heading }, children }) {
   return (
     <Transform x={x} y={y} scale={width / 100} rotation={heading}>
       {children}
@@ -21,14 +21,14 @@ function Stripe({ sections, color }) {
     <g>
       <path d={buildBandPath(sections)} fill={darkenColor(color, 0.16)} />
       <path d={buildBandPath(sections, -0.45, 0.34)} fill={color} />
-      <AtSection section={sections[Math.floor(sections.length / 2)]}>
+      <SectionTransform section={sections[Math.floor(sections.length / 2)]}>
         <StrokedPath
           d="M-7-34L7-26L-7-18M-7-12L7-4L-7 4M-7 10L7 18L-7 26"
           color="#FFFFFF"
           width={4.5}
           opacity={0.4}
         />
-      </AtSection>
+      </SectionTransform>
     </g>
   );
 }
@@ -45,13 +45,13 @@ export function Scarf({ points, firstColorIndex = 0, hasFringe, ...transform }) 
         transform="translate(2 6)"
       />
       {hasFringe && (
-        <AtSection section={sections.at(-1)}>
+        <SectionTransform section={sections.at(-1)}>
           <StrokedPath
             d="M0-40Q30-40 52-54M0-20Q30-16 60-26M0 0Q30 6 62 0M0 20Q30 28 58 26M0 40Q24 50 50 52"
             color={COLORS.gold}
             width={14}
           />
-        </AtSection>
+        </SectionTransform>
       )}
       {splitStripes(sections).map((stripe, index) => (
         <Stripe

@@ -1,4 +1,5 @@
 import { Character } from '../../../characters/Character.jsx';
+import { dressSpecies } from '../../../characters/dressSpecies.jsx';
 import { mirrorPath } from '../../../characters/geometry.js';
 import { CREAM } from '../../../characters/palette.js';
 import { SPECIES } from '../../../characters/species/index.js';
@@ -13,7 +14,7 @@ import { Symmetric } from '../../../shared/Symmetric.jsx';
 import { Transform } from '../../../shared/Transform.jsx';
 import { PALETTE } from './palette.js';
 
-const { lion, beaver } = SPECIES;
+const { lion } = SPECIES;
 
 const DRESSED_LION = {
   base: 'lion',
@@ -71,9 +72,8 @@ export function GrinningSunny(props) {
   );
 }
 
-const COAT = (
+const COAT_MARKINGS = (
   <g>
-    <rect x={-130} y={-200} width={260} height={200} fill={PALETTE.coat} />
     <path d="M-34-176L0-108L34-176Z" fill={PALETTE.roof} />
     <StrokedPath
       d="M-42-160L-34-128L0-106L34-128L42-160M0-106V-30M26-84H56V-66Q41-54 26-66Z"
@@ -118,10 +118,9 @@ function DrapedTowel() {
 }
 
 export function Timber({ hasTowel, ...props }) {
-  const colors = { ...beaver.colors, arm: PALETTE.coat };
   return (
     <Character
-      species={{ base: 'beaver', colors, torsoMarkings: COAT }}
+      species={dressSpecies('beaver', { color: PALETTE.coat, markings: COAT_MARKINGS })}
       hat={
         <>
           <DentistCap />

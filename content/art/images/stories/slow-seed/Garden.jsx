@@ -20,7 +20,7 @@ import { Transform } from '../../../shared/Transform.jsx';
 const BRICK_STEP = [112, 52];
 
 /** Origin at the top left corner. A brick with its mortar is 112 by 52 units. */
-export function BrickWall({ colors, columnCount = 12, rowCount, ...transform }) {
+export function GardenWall({ colors, columnCount = 12, rowCount, ...transform }) {
   const width = columnCount * BRICK_STEP[0];
   const brickColors = [
     colors.brick,
@@ -63,7 +63,7 @@ export function BrickWall({ colors, columnCount = 12, rowCount, ...transform }) 
 }
 
 /** The sky and the treetops behind a wall whose top is at `horizonY`. `children` are in the sky. */
-export function Skyline({ colors, horizonY, children }) {
+export function GardenSky({ colors, horizonY, children }) {
   return (
     <g>
       <Sky colors={colors.sky} height={900} horizonY={horizonY} />

@@ -13,7 +13,7 @@ export const PALETTE = {
 
 export const LEAF_COLORS = [PALETTE.gold, PALETTE.red, PALETTE.orange, '#FFE06B', '#C93C4B'];
 
-/** The woods lose their warmth while Mabel is left out. */
+/** The palette is desaturated while Mabel is left out. */
 export const WOODS_COLORS = {
   bright: {
     sky: ['#4DBDEB', '#A5E6EE', '#FFF4CF'],

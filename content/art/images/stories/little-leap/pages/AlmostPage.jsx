@@ -7,7 +7,7 @@ import { Glow } from '../../../../shared/Glow.jsx';
 import { Scatter } from '../../../../shared/Scatter.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Pip, SailingLadybug } from '../cast.jsx';
-import { BestFlowerFromAbove, BigLilyPad } from '../landmarks.jsx';
+import { PinkLilyFromAbove, BigLilyPad } from '../landmarks.jsx';
 import { PALETTE } from '../palette.js';
 import { Spray } from '../splashes.jsx';
 
@@ -70,7 +70,7 @@ export function AlmostPage() {
         <Spray radius={320} angles={[-170, 10]} count={15} />
       </Transform>
       <BigLilyPad x={1066} y={530} flattening={1} scale={1.02}>
-        <BestFlowerFromAbove x={-70} y={-40} />
+        <PinkLilyFromAbove x={-70} y={-40} />
       </BigLilyPad>
       <Pip
         x={315}

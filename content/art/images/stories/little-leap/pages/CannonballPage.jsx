@@ -5,7 +5,7 @@ import { Sun } from '../../../../scenery/Sun.jsx';
 import { Glow } from '../../../../shared/Glow.jsx';
 import { Twinkles } from '../../../../shared/Twinkles.jsx';
 import { Pip, SailingLadybug } from '../cast.jsx';
-import { BestFlower, BigLilyPad } from '../landmarks.jsx';
+import { PinkLily, BigLilyPad } from '../landmarks.jsx';
 import { DAYLIGHT } from '../palette.js';
 import { Pond, Reeds, WillowCurtain } from '../Pond.jsx';
 import { Foam, LeapTrail, SplashCrown } from '../splashes.jsx';
@@ -27,7 +27,7 @@ export function CannonballPage() {
       </Pond>
       <Glow x={180} y={540} radius={260} radiusY={80} color="#FFF6C4" opacity={0.9} />
       <BigLilyPad x={130} y={670} scale={0.8}>
-        <BestFlower x={50} y={-4} />
+        <PinkLily x={50} y={-4} />
       </BigLilyPad>
       <LeapTrail d="M230 510C240 250 380 160 530 220" />
       <SplashCrown x={660} y={740} scale={1.25} />

@@ -8,7 +8,7 @@ import { Glow } from '../../../../shared/Glow.jsx';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Twinkles } from '../../../../shared/Twinkles.jsx';
 import { Pip, SailingLadybug } from '../cast.jsx';
-import { BestFlower, BigLilyPad, JumpingStone } from '../landmarks.jsx';
+import { PinkLily, BigLilyPad, JumpingStone } from '../landmarks.jsx';
 import { DAYLIGHT, PALETTE } from '../palette.js';
 import { Pond, Reeds, WillowCurtain } from '../Pond.jsx';
 import { LeapTrail, SplashCrown } from '../splashes.jsx';
@@ -40,7 +40,7 @@ export function TriumphPage() {
       <Goldfish x={410} y={690} scale={0.85} rotation={-42} expression="grin" />
       <BigLilyPad x={850} y={755} scale={1.15}>
         <CastShadow x={-80} y={-6} radius={110} />
-        <BestFlower x={175} y={-4} scale={0.8} />
+        <PinkLily x={175} y={-4} scale={0.8} />
       </BigLilyPad>
       <Pip x={750} y={700} scale={1.25} rotation={9} pose={LANDING_POSE} expression="joy" />
       <Twinkles

@@ -16,11 +16,11 @@ const VANISHING_HEIGHT = 520;
 const ROW_GROWTH = 1.1;
 
 function buildTilePath(column, row) {
-  const project = (columnOffset, rowOffset) => {
+  const projectPoint = (columnOffset, rowOffset) => {
     const scale = ROW_GROWTH ** (row + rowOffset);
     return `${(column + columnOffset) * 110 * scale} ${VANISHING_HEIGHT * (scale - 1)}`;
   };
-  return `M${project(0, 0)}L${project(1, 0)}L${project(1, 1)}L${project(0, 1)}Z`;
+  return `M${projectPoint(0, 0)}L${projectPoint(1, 0)}L${projectPoint(1, 1)}L${projectPoint(0, 1)}Z`;
 }
 
 const DARK_TILES = TILE_ROWS.flatMap((row) =>
@@ -74,6 +74,6 @@ export function Beam({ herbPositions, panPositions = [] }) {
 }
 
 /** The detail to find on every page. */
-export function NosyBee(props) {
+export function KitchenBee(props) {
   return <Bumblebee scale={0.32} {...props} />;
 }

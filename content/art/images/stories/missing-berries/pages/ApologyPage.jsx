@@ -8,7 +8,7 @@ import { Poppy } from '../cast/Poppy.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
 import { JamShelf } from '../kitchen/furniture.jsx';
 import { Pantry } from '../kitchen/Pantry.jsx';
-import { NosyBee, Room } from '../kitchen/Room.jsx';
+import { KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 
 const ASHAMED_POSE = {
@@ -52,7 +52,7 @@ export function ApologyPage() {
           <Blueberry scale={1.2} />
         </GridRepeat>
       </SpeechBubble>
-      <NosyBee x={680} y={640} isMirrored />
+      <KitchenBee x={680} y={640} isMirrored />
     </>
   );
 }

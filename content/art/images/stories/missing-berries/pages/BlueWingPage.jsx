@@ -7,7 +7,7 @@ import { BlueWing, MagnifyingGlass, Olive } from '../cast/Olive.jsx';
 import { Poppy } from '../cast/Poppy.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
 import { JamShelf } from '../kitchen/furniture.jsx';
-import { NosyBee, Room } from '../kitchen/Room.jsx';
+import { KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { JuiceDrip } from '../stains.jsx';
 
@@ -64,7 +64,7 @@ export function BlueWingPage() {
         isMirrored
       />
       <EmphasisLines x={460} y={390} color={PALETTE.red} scale={1.2} />
-      <NosyBee x={400} y={240} expression="surprised" />
+      <KitchenBee x={400} y={240} expression="surprised" />
       <MagnifyingGlass x={740} y={850} rotation={-92} scale={0.7} />
     </>
   );

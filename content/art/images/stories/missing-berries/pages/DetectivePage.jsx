@@ -6,7 +6,7 @@ import { MagnifyingGlass, Olive } from '../cast/Olive.jsx';
 import { Poppy } from '../cast/Poppy.jsx';
 import { Doorway, JamShelf } from '../kitchen/furniture.jsx';
 import { Groceries } from '../kitchen/Groceries.jsx';
-import { Beam, NosyBee, Room } from '../kitchen/Room.jsx';
+import { Beam, KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { JuiceDrip } from '../stains.jsx';
 
@@ -57,7 +57,7 @@ export function DetectivePage() {
         gaze={[1, -0.4]}
         heldLeft={<Basket x={100} y={76} scale={0.72} rotation={-4} />}
       />
-      <NosyBee x={1090} y={250} isMirrored />
+      <KitchenBee x={1090} y={250} isMirrored />
       <Groceries x={1220} y={935} scale={0.9} isMirrored />
     </>
   );

@@ -5,7 +5,7 @@ import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Basket, Pie, RollingPin, Table } from '../baking.jsx';
 import { Poppy } from '../cast/Poppy.jsx';
 import { GardenWindow, Stove } from '../kitchen/furniture.jsx';
-import { Beam, NosyBee, Room } from '../kitchen/Room.jsx';
+import { Beam, KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { QuestionMark } from '../QuestionMark.jsx';
 
@@ -35,7 +35,7 @@ export function EmptyBasketPage() {
       </ThoughtBubble>
       <Pie x={260} y={760} scale={0.95} />
       <RollingPin x={560} y={728} rotation={-9} />
-      <NosyBee x={1050} y={350} isMirrored />
+      <KitchenBee x={1050} y={350} isMirrored />
       <Vignette color={PALETTE.dusk} opacity={0.32} />
     </>
   );

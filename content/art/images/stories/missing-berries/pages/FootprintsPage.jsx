@@ -7,7 +7,7 @@ import { MagnifyingGlass, Olive } from '../cast/Olive.jsx';
 import { JamShelf, Stove } from '../kitchen/furniture.jsx';
 import { Groceries } from '../kitchen/Groceries.jsx';
 import { Pantry } from '../kitchen/Pantry.jsx';
-import { NosyBee, Room } from '../kitchen/Room.jsx';
+import { KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { JuiceDrip, PawPrint } from '../stains.jsx';
 
@@ -79,7 +79,7 @@ export function FootprintsPage() {
           </MagnifyingGlass>
         }
       />
-      <NosyBee x={650} y={300} />
+      <KitchenBee x={650} y={300} />
       <Groceries x={1220} y={935} scale={0.9} isMirrored />
     </>
   );

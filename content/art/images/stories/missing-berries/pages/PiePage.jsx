@@ -12,7 +12,7 @@ import { Basket, Pie, Table } from '../baking.jsx';
 import { BlueWing, Olive } from '../cast/Olive.jsx';
 import { Poppy } from '../cast/Poppy.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
-import { NosyBee } from '../kitchen/Room.jsx';
+import { KitchenBee } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { createStainedSpecies } from '../stains.jsx';
 
@@ -85,7 +85,7 @@ export function PiePage() {
       <Basket x={860} y={792} scale={0.8} isFull />
       <Blueberry x={290} y={790} scale={0.7} />
       <Blueberry x={335} y={815} scale={0.7} />
-      <NosyBee x={800} y={230} expression="joy" isMirrored />
+      <KitchenBee x={800} y={230} expression="joy" isMirrored />
       <Bush x={20} y={930} scale={1.2} color="#2E7D57" berryColor={PALETTE.juice} />
       <Bush x={1190} y={930} scale={1.2} color="#2E7D57" berryColor={PALETTE.juice} />
     </>

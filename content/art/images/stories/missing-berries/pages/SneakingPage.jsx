@@ -11,7 +11,7 @@ import { Poppy } from '../cast/Poppy.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
 import { Doorway, GardenWindow, JamShelf } from '../kitchen/furniture.jsx';
 import { Groceries } from '../kitchen/Groceries.jsx';
-import { Beam, NosyBee, Room } from '../kitchen/Room.jsx';
+import { Beam, KitchenBee, Room } from '../kitchen/Room.jsx';
 import { QuestionMark } from '../QuestionMark.jsx';
 import { JuiceDrip } from '../stains.jsx';
 
@@ -73,7 +73,7 @@ export function SneakingPage() {
         heldRight={<MagnifyingGlass rotation={130} scale={0.6} />}
         glasses={<Droplet x={108} y={-24} color="#A8E8FF" />}
       />
-      <NosyBee x={1050} y={280} isMirrored />
+      <KitchenBee x={1050} y={280} isMirrored />
       <Groceries x={-30} y={950} scale={0.9} />
     </>
   );

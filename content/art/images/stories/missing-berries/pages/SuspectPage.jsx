@@ -6,7 +6,7 @@ import { Vignette } from '../../../../shared/Vignette.jsx';
 import { MagnifyingGlass, Olive } from '../cast/Olive.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
 import { Pantry } from '../kitchen/Pantry.jsx';
-import { Beam, NosyBee, Room } from '../kitchen/Room.jsx';
+import { Beam, KitchenBee, Room } from '../kitchen/Room.jsx';
 import { PALETTE } from '../palette.js';
 import { JuiceDrip, PawPrint } from '../stains.jsx';
 
@@ -62,7 +62,7 @@ export function SuspectPage() {
         }
       />
       <MusicNote x={1040} y={380} scale={0.55} rotation={14} color={PALETTE.cream} />
-      <NosyBee x={570} y={200} isMirrored />
+      <KitchenBee x={570} y={200} isMirrored />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { COLORS } from '../../../../shared/propColors.js';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Biscuit, Earthworm, Moss } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
 import { Birdhouse } from '../ornaments.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Seed } from '../plant.jsx';
@@ -65,11 +65,11 @@ function SoilCutaway() {
 export function AdvicePage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={330}>
+      <GardenSky colors={SCENE_COLORS} horizonY={330}>
         <Cloud x={620} y={130} scale={0.7} />
-      </Skyline>
+      </GardenSky>
       <Birdhouse x={130} y={420} scale={0.9} />
-      <BrickWall colors={SCENE_COLORS} x={-20} y={340} scale={0.8} columnCount={14} rowCount={6} />
+      <GardenWall colors={SCENE_COLORS} x={-20} y={340} scale={0.8} columnCount={14} rowCount={6} />
       <RoseBush colors={SCENE_COLORS} x={1130} y={570} />
       <Lawn colors={SCENE_COLORS} y={550} />
       <FlowerPatch area={[20, 570, 170, 30]} count={4} />

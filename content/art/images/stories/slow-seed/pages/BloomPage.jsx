@@ -8,7 +8,7 @@ import { Tint } from '../../../../shared/Tint.jsx';
 import { Twinkles } from '../../../../shared/Twinkles.jsx';
 import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Biscuit, Earthworm, Moss } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
 import { DinnerBowl } from '../ornaments.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Bloom, HeartLeaf, Vine } from '../plant.jsx';
@@ -35,10 +35,10 @@ const PATTING_POSE = {
 export function BloomPage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={400}>
+      <GardenSky colors={SCENE_COLORS} horizonY={400}>
         <StarField area={[0, 0, 1200, 330]} />
-      </Skyline>
-      <BrickWall colors={SCENE_COLORS} x={-50} y={410} rowCount={7} />
+      </GardenSky>
+      <GardenWall colors={SCENE_COLORS} x={-50} y={410} rowCount={7} />
       <Tint color={SCENE_COLORS.trees} amount={0.4}>
         <RoseBush colors={SCENE_COLORS} x={50} y={740} isAsleep />
         <RoseBush colors={SCENE_COLORS} x={1170} y={740} isAsleep />

@@ -4,7 +4,7 @@ import { CornerLeaves } from '../../../../scenery/CornerLeaves.jsx';
 import { Sun } from '../../../../scenery/Sun.jsx';
 import { Sunburst } from '../../../../scenery/Sunburst.jsx';
 import { Biscuit, Earthworm, Moss, WagLines } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
 import { Flowerpot, Trellis } from '../ornaments.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Bud, Vine } from '../plant.jsx';
@@ -30,13 +30,13 @@ const GAZING_POSE = {
 export function BudPage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={560}>
+      <GardenSky colors={SCENE_COLORS} horizonY={560}>
         <Sunburst x={690} y={230} opacity={0.2} />
         <Sun x={130} y={150} scale={0.9} />
         <Cloud x={1050} y={130} variant={1} scale={0.9} />
-      </Skyline>
+      </GardenSky>
       <g transform="translate(-40 480) skewY(-8)">
-        <BrickWall colors={SCENE_COLORS} rowCount={11} />
+        <GardenWall colors={SCENE_COLORS} rowCount={11} />
       </g>
       <RoseBush colors={SCENE_COLORS} x={1160} y={820} scale={1.2} />
       <Lawn colors={SCENE_COLORS} y={800} />

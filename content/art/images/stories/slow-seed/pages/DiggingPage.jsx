@@ -4,7 +4,7 @@ import { Glow } from '../../../../shared/Glow.jsx';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Biscuit, Earthworm } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush } from '../Garden.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Seed } from '../plant.jsx';
 import { Clods, DirtPile, Hole } from '../soil.jsx';
@@ -38,7 +38,7 @@ const DIGGING_POSE = {
 export function DiggingPage() {
   return (
     <>
-      <BrickWall colors={SCENE_COLORS} x={-20} y={-20} scale={0.7} columnCount={16} rowCount={7} />
+      <GardenWall colors={SCENE_COLORS} x={-20} y={-20} scale={0.7} columnCount={16} rowCount={7} />
       <RoseBush colors={SCENE_COLORS} x={110} y={220} scale={0.7} />
       <RoseBush colors={SCENE_COLORS} x={1130} y={220} scale={0.7} isMirrored />
       <Lawn colors={SCENE_COLORS} y={205} />

@@ -7,7 +7,7 @@ import { EmphasisLines } from '../../../../shared/EmphasisLines.jsx';
 import { Glow } from '../../../../shared/Glow.jsx';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Biscuit, Earthworm } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush } from '../Garden.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Seed } from '../plant.jsx';
 import { Clods, DirtPile } from '../soil.jsx';
@@ -31,7 +31,14 @@ export function InspectionPage() {
       <Blur radius={5}>
         <Cloud x={1010} y={150} scale={1.2} />
         <TreeLine y={470} color={SCENE_COLORS.trees} />
-        <BrickWall colors={SCENE_COLORS} x={-60} y={440} scale={1.6} columnCount={8} rowCount={6} />
+        <GardenWall
+          colors={SCENE_COLORS}
+          x={-60}
+          y={440}
+          scale={1.6}
+          columnCount={8}
+          rowCount={6}
+        />
         <RoseBush colors={SCENE_COLORS} x={1130} y={840} scale={1.5} />
       </Blur>
       <Lawn colors={SCENE_COLORS} y={810} />

@@ -8,7 +8,7 @@ import { Sun } from '../../../../scenery/Sun.jsx';
 import { COLORS } from '../../../../shared/propColors.js';
 import { ThoughtBubble } from '../../../../shared/ThoughtBubble.jsx';
 import { Biscuit, Earthworm } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
 import { Flowerpot } from '../ornaments.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { Seed } from '../plant.jsx';
@@ -28,11 +28,11 @@ const COMMANDING_POSE = {
 export function PlantingPage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={400}>
+      <GardenSky colors={SCENE_COLORS} horizonY={400}>
         <Sun x={120} y={130} scale={0.8} />
         <Cloud x={520} y={110} scale={0.7} variant={1} />
-      </Skyline>
-      <BrickWall colors={SCENE_COLORS} x={-30} y={400} rowCount={5} />
+      </GardenSky>
+      <GardenWall colors={SCENE_COLORS} x={-30} y={400} rowCount={5} />
       <Flowerpot x={1040} y={378}>
         <Flower kind="tulip" color={COLORS.gold} />
       </Flowerpot>

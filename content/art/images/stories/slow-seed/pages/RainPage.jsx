@@ -14,7 +14,7 @@ import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Biscuit, Earthworm, Moss } from '../cast.jsx';
-import { BrickWall, Lawn, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
 import { DirtPile } from '../soil.jsx';
 
@@ -79,11 +79,11 @@ function Puddle(transform) {
 export function RainPage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={330}>
+      <GardenSky colors={SCENE_COLORS} horizonY={330}>
         <Cloud x={170} y={70} scale={1.5} variant={1} color="#7386B0" />
         <Cloud x={980} y={50} scale={1.6} color="#7386B0" />
-      </Skyline>
-      <BrickWall colors={SCENE_COLORS} x={-70} y={340} rowCount={7} />
+      </GardenSky>
+      <GardenWall colors={SCENE_COLORS} x={-70} y={340} rowCount={7} />
       <Character
         species="squirrel"
         x={1050}

@@ -5,7 +5,7 @@ import { Glow } from '../../../../shared/Glow.jsx';
 import { COLORS } from '../../../../shared/propColors.js';
 import { Tint } from '../../../../shared/Tint.jsx';
 import { Biscuit, Earthworm, Moss } from '../cast.jsx';
-import { BrickWall, RoseBush, Skyline } from '../Garden.jsx';
+import { GardenWall, RoseBush, GardenSky } from '../Garden.jsx';
 import { Flowerpot } from '../ornaments.jsx';
 import { GARDEN_COLORS } from '../palette.js';
 import { Bud, Vine } from '../plant.jsx';
@@ -40,15 +40,15 @@ const YAWNING_POSE = {
 export function WaitingPage() {
   return (
     <>
-      <Skyline colors={SCENE_COLORS} horizonY={760}>
+      <GardenSky colors={SCENE_COLORS} horizonY={760}>
         <Glow x={820} y={660} radius={420} opacity={0.9} />
         <circle cx={820} cy={670} r={130} fill="#FFF3B8" />
         <StarField area={[0, 0, 1200, 130]} count={14} />
         <Cloud x={180} y={190} variant={1} color="#FF9D94" />
         <Cloud x={1060} y={230} scale={0.8} variant={1} color="#FFB08A" />
         <DistantBirds area={[760, 110, 200, 110]} color="#7A3670" />
-      </Skyline>
-      <BrickWall colors={SCENE_COLORS} x={-40} y={720} scale={1.3} rowCount={3} />
+      </GardenSky>
+      <GardenWall colors={SCENE_COLORS} x={-40} y={720} scale={1.3} rowCount={3} />
       <Vine points={VINE_POINTS} leafCount={6} leafScaleRange={[1, 0.7]} color="#5FAE58" />
       <Bud x={954} y={496} rotation={-14} scale={1.35} />
       <Tint color="#FF8A3D" amount={0.1}>
