@@ -29,7 +29,7 @@ for (const [reducedMotion, prefix] of [
       await capture(`${prefix}-spit`);
       await playNextStep(page, 900);
       await capture(`${prefix}-stars-landing`);
-      await runClock(page, 900);
+      await runClock(page, 800);
       await capture(`${prefix}-stars-flying`);
       await playNextStep(page, 800);
       await capture(`${prefix}-gift`);

@@ -21,7 +21,7 @@ function createFanfare(effectId) {
 
 function listSpitSteps({ session }) {
   const effectCues = session.completed ? [{ effectId: 'finish', startMs: 0, hasHaptic: true }] : [];
-  return [{ type: 'spit', promptIds: ['reward-spit'], speechStartMs: 250, effectCues }];
+  return [{ type: 'spit', promptIds: ['reward-spit'], speechStartMs: 150, effectCues }];
 }
 
 function listStarSteps({ starCount }) {
@@ -29,7 +29,7 @@ function listStarSteps({ starCount }) {
     return [];
   }
   const landingsMs = listStartsMs(starCount, 300, 350);
-  const arrivalsMs = listStartsMs(starCount, 1800, 140);
+  const arrivalsMs = listStartsMs(starCount, 1700, 140);
   const effectCues = [
     ...landingsMs.map((startMs, index) => ({
       effectId: `star-${index + 1}`,
@@ -45,8 +45,8 @@ function listStarSteps({ starCount }) {
       arrivalsMs,
       effectCues,
       promptIds: [`reward-stars-${starCount}`],
-      speechStartMs: 700,
-      minDurationMs: 2500,
+      speechStartMs: 600,
+      minDurationMs: 2350,
     },
   ];
 }

@@ -105,7 +105,10 @@ test.each([false, true])(
   async (isMotionReduced) => {
     setReduceMotion(isMotionReduced);
     await renderCelebration(buildBrushedRecord(1));
-    await advanceTime(8000);
+    // A step starts only when an act() ends, so advanceTime's default interval would delay each one.
+    for (let elapsedMs = 0; elapsedMs < 8000; elapsedMs += 100) {
+      await advanceTime(100);
+    }
 
     expect(getButton('Done')).toBeOnTheScreen();
     expect(fakeAudio.playedKeys.filter((key) => key.startsWith('prompts/reward-'))).toEqual([

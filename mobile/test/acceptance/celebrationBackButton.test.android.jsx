@@ -8,9 +8,11 @@ test('the back button leaves the celebration for Home and cancels its remaining 
   await renderApp({ settings: { isMirrorEnabled: false } });
   await openHome();
   await completeSession('Fun Mode');
+  await advanceTime(2500);
   await pressBackButton();
   await advanceTime(8000);
 
   expect(screen.getByRole('button', { name: 'Brush!' })).toBeOnTheScreen();
-  expect(fakeAudio.playedKeys.at(-1)).toBe('prompts/home-done');
+  expect(fakeAudio.playedKeys).not.toContain('effects/star-3');
+  expect(fakeAudio.isPlaying('prompts/home-done')).toBe(true);
 });

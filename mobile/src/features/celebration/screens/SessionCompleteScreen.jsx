@@ -4,14 +4,14 @@ import { useSelector } from 'react-redux';
 import { ScreenSurface } from '../../../components/shared/Screen';
 import { listCelebrationSteps } from '../../../domain/celebrationSteps';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { selectActiveRecord } from '../../../store/slices/familySlice';
+import { selectChildRecord } from '../../../store/slices/familySlice';
 import { StepSequence } from '../components/StepSequence';
 import { Summary } from '../components/summary/Summary';
 
 /** Presents `route.params.outcome`. Its rewards are saved before this screen opens. */
 export function SessionCompleteScreen({ navigation, route }) {
   const { outcome } = route.params;
-  const record = useSelector(selectActiveRecord);
+  const record = useSelector((state) => selectChildRecord(state, outcome.session.childId));
   const [steps] = useState(() => listCelebrationSteps(outcome, record));
   const [playingSteps, setPlayingSteps] = useState(steps);
 
