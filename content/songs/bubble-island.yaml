@@ -17,7 +17,7 @@ lyrics:
       Even fish come up to say,
       “Did you brush your teeth today?”
     - |
-      Mango juice is nice and sweet,
+      Mango cake is nice and sweet,
       Now it’s on my hands and feet.
       I don’t worry, I don’t rush,
       I just go and get my brush.

@@ -53,10 +53,10 @@ sections:
     groove: light
     chords: Em | D Em | Em | D G | Em | D Em | C | D Bm
     melody:
-      - E EG - E | A GE - <DE>
-      - E EG - E | A GB - <dB>
-      - E EG - E | A GE - <DE>
-      - G GA - G | A AB -. .
+      - E E G E | A GE - <DE>
+      - E E G E | A GB - <dB>
+      - E E G E | A GE - <DE>
+      - G G E G | A AB -. .
   chorus:
     chords: G D | Em | G D | C | G D | Em | C D | Em
     melody:

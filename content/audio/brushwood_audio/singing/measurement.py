@@ -1,4 +1,4 @@
-"""Command line: python -m brushwood_audio.singing.measurement [SONG_ID ...]."""
+"""Command line: python -m brushwood_audio.singing.measurement [--lines N] [SONG_ID ...]."""
 
 import argparse
 from collections.abc import Mapping, Sequence
@@ -46,13 +46,13 @@ def measure_pitch_errors(samples: FloatArray, lines: Sequence[SungLine]) -> list
     return errors
 
 
-def print_measurements(songs: Mapping[str, Song]) -> None:
+def print_measurements(songs: Mapping[str, Song], line_count: int | None) -> None:
     all_errors: list[float] = []
     all_transcripts: list[Transcript] = []
     for key, song in songs.items():
         lines = plan_song(key, song).lines
         errors = measure_pitch_errors(decode_audio(get_asset_path(key), TRACKER_SAMPLE_RATE), lines)
-        distinct_lines = {line.phrase.text: line.to_line() for line in lines}
+        distinct_lines = {line.phrase.text: line.to_line() for line in lines[:line_count]}
         transcripts = recognize_lines(key, list(distinct_lines.values()))
         _print_row(key, errors, transcripts)
         all_errors += errors
@@ -61,10 +61,10 @@ def print_measurements(songs: Mapping[str, Song]) -> None:
 
 
 def _print_row(name: str, errors: Sequence[float], transcripts: Sequence[Transcript]) -> None:
-    median, percentile_95 = np.percentile(errors, [50, 95])
+    word_count = sum(len(transcript.expected_words) for transcript in transcripts)
     print(
-        f"{name}: pitch error median {median:.1f}, 95th percentile {percentile_95:.0f} cents;"
-        f" word error rate {get_word_error_rate(transcripts):.1%}",
+        f"{name}: median pitch error {np.median(errors):.1f} cents;"
+        f" word error rate {get_word_error_rate(transcripts):.1%} of {word_count} words",
         flush=True,
     )
 
@@ -74,11 +74,17 @@ def main() -> None:
         prog="brushwood_audio.singing.measurement", description="Measure the encoded songs."
     )
     parser.add_argument("song_ids", nargs="*", metavar="SONG_ID", help="default: all")
+    parser.add_argument(
+        "--lines", type=int, help="recognize only the first N lines of each song", metavar="N"
+    )
+    options = parser.parse_args()
+    if options.lines is not None and options.lines < 1:
+        parser.error(f"--lines must be at least 1, not {options.lines}")
     songs = load_songs()
-    keys = [f"{KEY_PREFIX}{song_id}" for song_id in parser.parse_args().song_ids] or list(songs)
+    keys = [f"{KEY_PREFIX}{song_id}" for song_id in options.song_ids] or list(songs)
     if unknown_keys := [key for key in keys if key not in songs]:
         parser.error(f"no source for {', '.join(unknown_keys)}")
-    print_measurements({key: songs[key] for key in keys})
+    print_measurements({key: songs[key] for key in keys}, options.lines)
 
 
 if __name__ == "__main__":

@@ -49,11 +49,11 @@ FADE_OUT_SECONDS = 0.4
 
 
 def render_song(plan: SongPlan) -> FloatArray:
-    mix = render_vocals(plan.lines) + render_backing(plan)
+    mix = render_vocals(plan.lines) + _render_backing(plan)
     return normalize_loudness(apply_fades(mix, FADE_IN_SECONDS, FADE_OUT_SECONDS))
 
 
-def render_backing(plan: SongPlan) -> FloatArray:
+def _render_backing(plan: SongPlan) -> FloatArray:
     backing = create_silence(SONG_SECONDS)
     for stem, notes in plan.arrangement.items():
         backing += normalize_loudness(render_notes(notes, SONG_SECONDS), STEM_LUFS[stem])
