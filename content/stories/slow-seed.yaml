@@ -19,7 +19,7 @@ pages:
       - text: He waited three whole seconds.
       - text: Then he dug it up.
         effect: rustle
-      - text: “Hello! Are you a flower yet?”
+      - text: “Excuse me. Are you a flower yet?”
         speaker: dog
         minDurationSec: 75
       - text: It was not a flower yet.
@@ -30,11 +30,11 @@ pages:
         effect: rustle
       - text: He even took it for a walk.
         minDurationSec: 75
-      - text: Soon the garden was mostly holes.
+      - text: Before long, the garden was mostly holes.
         minDurationSec: 105
   - picture: Moss the turtle calmly pats the earth over the seed, which sleeps underground. Muddy Biscuit the dog listens with his head tilted.
     sentences:
-      - text: Along came Moss, the old turtle.
+      - text: Along came an old turtle named Moss.
       - text: He had been coming along since Tuesday.
         minDurationSec: 90
       - text: “Your seed is trying to stay. Can you show it how?”
@@ -47,7 +47,7 @@ pages:
       - text: So Biscuit stayed, through sun and wind and rain.
         effect: wind
       - text: His paws wanted to dig. He sat on them.
-      - text: A squirrel went by, and still he stayed.
+      - text: He even stayed when a squirrel went by.
         minDurationSec: 75
       - text: He learned the names of all the snails.
         minDurationSec: 105
@@ -60,7 +60,7 @@ pages:
         minDurationSec: 90
   - picture: Under an orange sunset, Biscuit the dog sits peacefully on the wall beside the closed bud while Moss the turtle yawns.
     sentences:
-      - text: The sun set. Still no flower.
+      - text: The sun went down. Still no flower.
       - text: All the roses had gone to sleep.
         minDurationSec: 120
       - text: “This is slow, and I am a turtle.”
@@ -70,7 +70,7 @@ pages:
         speaker: dog
   - picture: Under a full moon, a huge white moonflower glows wide open on the garden wall. Biscuit the dog pats one of its leaves, beaming, and Moss the turtle looks on in wonder.
     sentences:
-      - text: The moon came out, and the moonflower opened.
+      - text: When the moon came out, the moonflower opened wide.
         effect: twinkle
       - text: It was even bigger than his dinner bowl.
         minDurationSec: 90
