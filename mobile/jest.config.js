@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux|@reduxjs|axios';
+  '@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux|@reduxjs';
 
 function createProject(platform) {
   return {

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 export const API_URL = 'https://api.example.com';
@@ -10,16 +9,16 @@ export function setConnected(isConnected) {
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 }
 
-/** Replaces axios's transport. A request whose token is not in `verdictsByToken` fails. */
+/** Replaces `fetch`. A request whose token is not in `verdictsByToken` gets status 503. */
 export function installFakeServer() {
   const server = { verdictsByToken: {}, requests: [] };
-  axios.defaults.adapter = async (config) => {
-    const body = JSON.parse(config.data);
-    server.requests.push({ url: axios.getUri(config), body });
-    if (!(body.token in server.verdictsByToken)) {
-      throw new Error('Injected server outage');
-    }
-    return { status: 200, data: await server.verdictsByToken[body.token] };
+  globalThis.fetch = async (url, options) => {
+    const body = JSON.parse(options.body);
+    server.requests.push({ url, body });
+    const verdict = await server.verdictsByToken[body.token];
+    return verdict === undefined
+      ? { ok: false, status: 503 }
+      : { ok: true, json: async () => verdict };
   };
   return server;
 }

@@ -1,16 +1,12 @@
-import { audioLoaders } from './generated/audioLoaders';
-import { imageLoaders } from './generated/imageLoaders';
+import ICON_PATHS from './generated/iconPaths.json';
 
-function loadAsset(loaders, key) {
-  return loaders[key]?.() ?? { uri: key };
-}
+// A key is a path under assets/audio or assets/images without its extension, such as `icons/star`.
+export { getAudioSource } from './generated/getAudioSource';
+export { getImageSource } from './generated/getImageSource';
 
-/** `imageKey` is a path under assets/images without its extension, such as `icons/star`. */
-export function getImageSource(imageKey) {
-  return loadAsset(imageLoaders, imageKey);
-}
-
-/** `audioKey` is a path under assets/audio without its extension, such as `effects/chime`. */
-export function getAudioSource(audioKey) {
-  return loadAsset(audioLoaders, audioKey);
+export function getIconPath(iconName) {
+  if (!(iconName in ICON_PATHS)) {
+    throw new Error(`content/iconNames.json does not list the icon "${iconName}"`);
+  }
+  return ICON_PATHS[iconName];
 }

@@ -27,9 +27,9 @@ const WEEKDAY_SET_NAMES = {
 /** `weekdays` are ascending ISO numbers: 1 is Monday. `hour` and `minute` have no time zone. */
 export const reminderSchema = z.strictObject({
   id: z.string(),
-  hour: z.int().min(0).max(23),
-  minute: z.int().min(0).max(59),
-  weekdays: z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day.'),
+  hour: z.number().int().min(0).max(23),
+  minute: z.number().int().min(0).max(59),
+  weekdays: z.array(z.number().int().min(1).max(7)).min(1, 'Choose at least one day.'),
   enabled: z.boolean(),
 });
 

@@ -11,7 +11,7 @@ const SLOTS_PER_DAY = 2;
 export const starGoalFieldsSchema = z.strictObject({
   treatId: z.enum(TREATS.map(({ id }) => id)),
   title: createTextLineSchema({ maxLength: 30, blankMessage: 'Enter the treat.' }),
-  targetStars: z.int().positive(),
+  targetStars: z.number().int().positive(),
 });
 
 export function countGoalStars(goal) {

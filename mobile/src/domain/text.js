@@ -7,10 +7,8 @@ const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}]/u;
 export function createTextLineSchema({ maxLength, blankMessage }) {
   return z
     .string()
-    .normalize('NFC')
-    .overwrite((text) => text.replace(/\s+/g, ' '))
-    .trim()
-    .regex(VISIBLE_CHARACTER, blankMessage)
+    .transform((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .refine((text) => VISIBLE_CHARACTER.test(text), blankMessage)
     .refine((text) => [...text].length <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 

@@ -1,15 +1,17 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { colors } from './colors';
 import { fontFamilies } from './typography';
 
+// DefaultTheme is MD3LightTheme. Paper's Babel plugin cannot rewrite that name, and would bundle
+// every component.
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.body, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.primaryTint,
     secondaryContainer: colors.primaryTint,

@@ -15,7 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-vector-icons/material-design-icons', () => require('../fakeIcons'));
 
 const NATIVE_ANIMATION_MS = 16;
 

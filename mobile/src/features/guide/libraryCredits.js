@@ -29,7 +29,6 @@ export const LIBRARY_CREDITS = [
   { name: 'React Native Paper', packages: /^react-native-paper$/, copyright: '2017 Callstack' },
   { name: 'Safe Area Context', packages: /-safe-area-context$/, copyright: '2019 Th3rd Wave' },
   { name: 'React Native SVG', packages: /^react-native-svg$/, copyright: '2015–2016 Horcrux' },
-  { name: 'Vector Icons', packages: /-vector-icons\//, copyright: '2015 Joel Arvidsson' },
   { name: 'Redux Toolkit', packages: /^@reduxjs\//, copyright: '2018 Mark Erikson' },
   {
     name: 'Redux, React Redux and Redux Thunk',
@@ -37,7 +36,6 @@ export const LIBRARY_CREDITS = [
     copyright: '2015-present Dan Abramov',
   },
   { name: 'Immer', packages: /^immer$/, copyright: '2017 Michel Weststrate' },
-  { name: 'Axios', packages: /^axios$/, copyright: '2014-present Matt Zabriskie & Collaborators' },
   { name: 'date-fns', packages: /^date-fns$/, copyright: '2021 Sasha Koss and Lesha Koss' },
   { name: 'Zod', packages: /^zod$/, copyright: '2025 Colin McDonnell' },
 ];

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { z } from 'zod';
 
 /** @typedef {import('./generated/schema').components['schemas']} Schemas */
@@ -9,8 +8,27 @@ const REQUEST_TIMEOUT_MS = 8000;
 const verdictSchema = z.object({
   status: z.enum(['active', 'expired', 'pending', 'revoked', 'invalid']),
   kind: z.enum(['lifetime', 'yearly']),
-  expiresAt: z.int().nullable(),
+  expiresAt: z.number().int().nullable(),
 });
+
+async function postJson(url, body) {
+  const controller = new AbortController();
+  const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+      signal: controller.signal,
+    });
+    if (!response.ok) {
+      throw new Error(`POST ${url} returned status ${response.status}`);
+    }
+    return await response.json();
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
 
 /** Without `apiUrl`, the client sends nothing and every verdict is null. */
 export function createApiClient(apiUrl) {
@@ -25,11 +43,8 @@ export function createApiClient(apiUrl) {
         return null;
       }
       try {
-        const response = await axios.post('/v1/purchases/verify', request, {
-          baseURL: apiUrl,
-          timeout: REQUEST_TIMEOUT_MS,
-        });
-        return verdictSchema.parse(response.data);
+        const url = `${apiUrl.replace(/\/$/, '')}/v1/purchases/verify`;
+        return verdictSchema.parse(await postJson(url, request));
       } catch {
         return null;
       }

@@ -10,11 +10,12 @@ import { MODES } from '../../domain/session';
 import { starGoalFieldsSchema } from '../../domain/starGoal';
 
 // Objects are strict: dropping a field that a newer release wrote would lose it at the next write.
-const count = z.int().nonnegative();
-const timestamp = z.int();
-const localDate = z.iso.date();
+const count = z.number().int().nonnegative();
+const timestamp = z.number().int();
+const localDate = z.string().date();
 const meter = count.max(METER_MAX);
 const mode = z.enum(MODES);
+const contentIds = z.array(z.string());
 
 function createIdSchema(catalogItems) {
   return z.enum(catalogItems.map(({ id }) => id));
@@ -36,7 +37,7 @@ export const sessionSchema = z.strictObject({
 
 const childSchema = childProfileSchema.extend({
   id: z.string(),
-  level: z.int().min(1).max(MAX_LEVEL),
+  level: z.number().int().min(1).max(MAX_LEVEL),
   xp: count,
   stars: count,
   currentStreak: count,
@@ -78,15 +79,18 @@ export const childRecordSchema = z.strictObject({
   badges: z.array(z.strictObject({ badgeId: createIdSchema(BADGES), earnedAt: timestamp })),
   unlocks: z.array(unlockSchema),
   reminders: z.array(reminderSchema),
-  heardIds: z.record(mode, z.array(z.string())),
+  heardIds: z.strictObject({
+    story: contentIds,
+    sing: contentIds,
+    facts: contentIds,
+    fun: contentIds,
+  }),
   starGoal: starGoalSchema.nullable(),
   totals: z.strictObject({
     completedSessionCount: count,
     completedModes: z.array(mode),
     lastCompletedDate: localDate.nullable(),
   }),
-  checkpoint: z
-    .strictObject({ session: sessionSchema, playlistIds: z.array(z.string()) })
-    .nullable(),
+  checkpoint: z.strictObject({ session: sessionSchema, playlistIds: contentIds }).nullable(),
   recentSessions: z.array(sessionSchema),
 });

@@ -8,15 +8,15 @@ const purchaseSchema = z.object({
   productId: z.string(),
   token: z.string(),
   status: z.enum(['provisional', 'active', 'expired', 'refused']),
-  expiresAt: z.int().nullable(),
-  storeExpiresAt: z.int(),
+  expiresAt: z.number().int().nullable(),
+  storeExpiresAt: z.number().int(),
 });
 
 const entitlementSchema = z.object({
   kind: z.enum(['none', 'lifetime', 'yearly']),
-  expiresAt: z.int().nullable(),
-  lastVerifiedAt: z.int(),
-  freeSessionsUsed: z.int().nonnegative(),
+  expiresAt: z.number().int().nullable(),
+  lastVerifiedAt: z.number().int(),
+  freeSessionsUsed: z.number().int().nonnegative(),
   purchases: z.array(purchaseSchema).default([]),
 });
 
