@@ -22,11 +22,16 @@ export function createSession({ id, child, mode, contentId, nowMs }) {
 
 export function updateSessionProgress(session, elapsedMs) {
   const fraction = elapsedMs / (session.plannedSec * 1000);
+  const quadrantsDone = Math.floor(fraction * QUADRANT_IDS.length);
+  // Half of 75 s or 105 s is not a whole second. Rounding it down would lose the halfway star.
+  const finishedQuadrantsSec = Math.ceil(
+    (session.plannedSec * quadrantsDone) / QUADRANT_IDS.length,
+  );
   return {
     ...session,
-    actualSec: Math.floor(elapsedMs / 1000),
+    actualSec: Math.max(Math.floor(elapsedMs / 1000), finishedQuadrantsSec),
     completed: fraction >= 1,
-    quadrantsDone: Math.floor(fraction * QUADRANT_IDS.length),
+    quadrantsDone,
   };
 }
 
