@@ -59,6 +59,7 @@ class FakePlayer {
 export const fakeAudio = {
   players: [],
   playedKeys: [],
+  interruptionMode: null,
   /** The time that a clip takes to load; null means that loading fails. */
   loadMs: LOAD_MS,
 
@@ -74,7 +75,9 @@ export const fakeAudio = {
 };
 
 export const expoAudioModule = {
-  setAudioModeAsync: async () => {},
+  async setAudioModeAsync({ interruptionMode }) {
+    fakeAudio.interruptionMode = interruptionMode;
+  },
   createAudioPlayer() {
     const player = new FakePlayer();
     fakeAudio.players.push(player);

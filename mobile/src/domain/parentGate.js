@@ -2,6 +2,8 @@ import { createRange } from './numbers';
 import { pickItem } from './sampling';
 
 export const GATE_BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
+// Applies behind a system prompt or purchase sheet: after this long, the parent has left it.
+export const GATE_PROMPT_TIMEOUT_MS = 30 * 60 * 1000;
 const TIMES_TABLE_AGE = 7;
 const STANDARD_FACTORS = [6, 7, 8, 9, 11, 12];
 

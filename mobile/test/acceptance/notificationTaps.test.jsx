@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeNotifier } from '../../dev/fakeNotifier';
 import { buildRecord } from '../factories';
-import { openHome, openParentArea, startSession } from '../flows';
+import { openHome, openMode, openParentArea, startSession } from '../flows';
 import { buildSiblingRecord } from '../reminderFactories';
 import { performAction, pressButton, renderApp } from '../renderApp';
 
@@ -54,4 +54,13 @@ test('a tap for a deleted child is ignored', async () => {
   const { notifier } = await renderApp();
   await performAction(() => notifier.emitTap('theo'));
   expect(screen.getByRole('heading', { name: 'Who’s brushing?' })).toBeOnTheScreen();
+});
+
+test('a tap replaces a sibling’s get-ready step', async () => {
+  const { notifier } = await renderSiblings();
+  await openHome('Maya');
+  await openMode('Fun Mode');
+  await pressButton('Start');
+  await performAction(() => notifier.emitTap('theo'));
+  expectHome('Theo');
 });

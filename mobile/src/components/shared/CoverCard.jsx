@@ -15,6 +15,7 @@ const RING_WIDTH = 4;
 export function CoverCard({
   imageKey,
   aspectRatio = 4 / 3,
+  isHorizontal = false,
   title,
   subtitle,
   label = `${title}, ${subtitle}`,
@@ -23,6 +24,7 @@ export function CoverCard({
   isSelected,
   onSelect,
 }) {
+  const layout = isHorizontal ? horizontalLayout : verticalLayout;
   return (
     <View style={styles.container}>
       <Touchable
@@ -32,9 +34,9 @@ export function CoverCard({
         onPress={onSelect}
         style={[styles.card, isSelected && styles.selectedCard]}
       >
-        <View style={styles.clip}>
-          <View style={[styles.picture, { aspectRatio }]}>
-            <CoverIllustration imageKey={imageKey} />
+        <View style={[styles.clip, layout.direction]}>
+          <View style={[layout.picture, { aspectRatio }]}>
+            <CoverIllustration imageKey={imageKey} resizeMethod="resize" />
             {tag && <View style={styles.tag}>{tag}</View>}
             {isSelected && (
               <View style={styles.checkMark}>
@@ -42,8 +44,8 @@ export function CoverCard({
               </View>
             )}
           </View>
-          <View style={styles.text}>
-            <AppText variant="label">{title}</AppText>
+          <View style={layout.text}>
+            <AppText variant={isHorizontal ? 'heading' : 'label'}>{title}</AppText>
             <AppText variant="small" color={colors.textSecondary}>
               {subtitle}
             </AppText>
@@ -71,16 +73,26 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  picture: { width: '100%' },
-  text: { paddingHorizontal: spacing.ms, paddingVertical: spacing.sm },
   tag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   checkMark: {
     position: 'absolute',
     right: spacing.sm,
-    bottom: -spacing.sm,
+    bottom: spacing.sm,
     padding: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
   action: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+});
+
+const verticalLayout = StyleSheet.create({
+  direction: { flexDirection: 'column' },
+  picture: { width: '100%' },
+  text: { paddingHorizontal: spacing.ms, paddingVertical: spacing.sm },
+});
+
+const horizontalLayout = StyleSheet.create({
+  direction: { flexDirection: 'row' },
+  picture: { width: '47%' },
+  text: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

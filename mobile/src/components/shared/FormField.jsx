@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../theme';
 import { AppText } from './AppText';
 
 /** A labelled part of a form. The error stands above the control, where a keyboard cannot cover it. */
 export function FormField({ label, hint, error, onLayout, children }) {
+  useAnnouncement(error);
   return (
     <View onLayout={onLayout} style={styles.field}>
       <View>
@@ -17,7 +19,7 @@ export function FormField({ label, hint, error, onLayout, children }) {
           </AppText>
         )}
         {error && (
-          <AppText variant="smallBold" color={colors.danger} role="alert" aria-live="polite">
+          <AppText variant="smallBold" color={colors.danger} role="alert">
             {error}
           </AppText>
         )}

@@ -9,7 +9,7 @@ export function SpeechBubble({ text }) {
   return (
     <PopIn key={text} initialScale={0.85} style={styles.bubble}>
       <View style={styles.tail} />
-      <AppText variant="label" align="center" numberOfLines={2} aria-live="polite">
+      <AppText variant="label" align="center" numberOfLines={2}>
         {text}
       </AppText>
     </PopIn>

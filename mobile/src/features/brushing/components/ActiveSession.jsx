@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { KeepAwake } from '../../../components/shared/KeepAwake';
 import { NightScreen } from '../../../components/shared/NightScreen';
 import { TimerStoreContext } from '../../../hooks/useTimerValue';
 import { colors, radii } from '../../../theme';
@@ -13,6 +14,7 @@ export function ActiveSession({ child, session, plan, Panel, isCameraShown, isMi
   return (
     <TimerStoreContext value={timerStore}>
       <NightScreen>
+        <KeepAwake />
         <SessionControls timerStore={timerStore} session={session} plan={plan} />
         <View style={[styles.panel, styles.contentPanel]}>
           <Panel child={child} session={session} plan={plan} />

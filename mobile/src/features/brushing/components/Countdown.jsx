@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
 import { ChildAvatar } from '../../../components/shared/Avatar';
 import { PopIn } from '../../../components/shared/PopIn';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { colors, radii, spacing } from '../../../theme';
@@ -14,7 +13,7 @@ const STEP_MS = 1000;
 
 export function Countdown({ child, onFinish }) {
   const [number, setNumber] = useState(FIRST_NUMBER);
-  const { contentWidth } = useLayoutSize();
+  const { width, height } = useWindowDimensions();
   useSpokenPrompt(`count-${number}`);
   useTimeout(() => (number > 1 ? setNumber(number - 1) : onFinish()), STEP_MS, number);
 
@@ -25,7 +24,12 @@ export function Countdown({ child, onFinish }) {
           {number}
         </AppText>
       </PopIn>
-      <ChildAvatar child={child} pose="wave" face="grin" size={contentWidth * 0.82} />
+      <ChildAvatar
+        child={child}
+        pose="wave"
+        face="grin"
+        size={Math.min(width * 0.82, height * 0.45)}
+      />
     </View>
   );
 }

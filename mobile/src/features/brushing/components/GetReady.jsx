@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/shared/Button';
+import { KeepAwake } from '../../../components/shared/KeepAwake';
 import { NightHeader, NightScreen } from '../../../components/shared/NightScreen';
 import { getAge } from '../../../domain/age';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
@@ -33,6 +34,7 @@ export function GetReady({ child, onReady }) {
 
   return (
     <NightScreen>
+      {isFocused && phase !== 'waiting' && <KeepAwake />}
       <NightHeader title="Get ready!" closeLabel="Back" onClose={navigation.goBack} />
       {phase === 'counting' ? (
         isFocused && <Countdown child={child} onFinish={onReady} />

@@ -55,7 +55,7 @@ export function CameraMirror({ child }) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { position: 'absolute', bottom: -spacing.sm },
+  avatar: { position: 'absolute', bottom: spacing.xs },
   hint: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '56%' },
   // Extends past the left edge, which moves a centered face clear of the mouth diagram.
   cameraFrame: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '146%' },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/shared/Button';
@@ -10,6 +10,7 @@ import { updateSettings } from '../../../store/slices/settingsSlice';
 
 export function MirrorOffer({ onAnswer }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const dispatch = useDispatch();
   useSpokenPrompt('mirror-offer');
 
@@ -27,8 +28,8 @@ export function MirrorOffer({ onAnswer }) {
   return (
     <NightScreen>
       <Dialog
-        isVisible
-        onDismiss={closeOffer}
+        isVisible={isFocused}
+        onDismiss={() => navigation.goBack()}
         imageKey="spots/mirror"
         title="A magic mirror?"
         message="The front camera can show you while you brush. Nothing is recorded, saved or sent."

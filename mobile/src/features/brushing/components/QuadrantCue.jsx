@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
 import { Icon } from '../../../components/shared/Icon';
@@ -10,6 +9,7 @@ import {
   getTargetBugIndex,
   QUADRANT_IDS,
 } from '../../../domain/quadrants';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimerValue } from '../../../hooks/useTimerValue';
 import { colors, radii, shadows, spacing } from '../../../theme';
 
@@ -25,10 +25,7 @@ const SURFACE_HINTS = ['Little circles, outside', 'Now the inside', 'Now where y
 export function QuadrantCue() {
   const { name, icon } = CUES[QUADRANT_IDS[useTimerValue(getQuadrantIndex)]];
   const surfaceHint = SURFACE_HINTS[useTimerValue(getTargetBugIndex) % BUGS_PER_QUADRANT];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(name);
-  }, [name]);
+  useAnnouncement(name);
 
   return (
     <PopIn key={name} initialScale={0.85} style={styles.cue}>

@@ -26,6 +26,9 @@ export function useSessionSaving(timerStore, session, playlistIds) {
       return;
     }
     const { result: outcome } = await save(finishSession(snapshot));
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (outcome) {
       navigation.replace('SessionComplete', { outcome });
     } else {

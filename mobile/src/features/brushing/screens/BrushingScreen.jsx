@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { NightScreen } from '../../../components/shared/NightScreen';
 import { createSession } from '../../../domain/session';
 import { useCameraPermission } from '../../../hooks/useCameraPermission';
+import { useExclusiveAudio } from '../../../hooks/useExclusiveAudio';
 import { useServices } from '../../../services/ServicesContext';
 import { selectActiveRecord } from '../../../store/slices/familySlice';
 import { selectSettings } from '../../../store/slices/settingsSlice';
@@ -25,7 +25,7 @@ export function BrushingScreen({ mode, contentId, modeDefinition }) {
   const isFocused = useIsFocused();
   const [isOfferAnswered, setIsOfferAnswered] = useState(hasSeenMirrorOffer);
   const [sessionProps, setSessionProps] = useState(null);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useExclusiveAudio();
 
   function startSession() {
     const { child } = record;

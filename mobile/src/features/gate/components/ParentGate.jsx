@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { GATE_BACKGROUND_TIMEOUT_MS } from '../../../domain/parentGate';
+import { GATE_BACKGROUND_TIMEOUT_MS, GATE_PROMPT_TIMEOUT_MS } from '../../../domain/parentGate';
 import { useAppStateChange } from '../../../hooks/useAppStateChange';
 import { SystemPromptContext } from '../../../hooks/useSystemPrompt';
 import { useServices } from '../../../services/ServicesContext';
@@ -10,17 +10,20 @@ import { GateScreen } from '../screens/GateScreen';
 export function ParentGate({ children }) {
   const { clock } = useServices();
   const [isUnlocked, setIsUnlocked] = useState(false);
-  const backgroundStartMsRef = useRef(null);
+  const lockDeadlineMsRef = useRef(Infinity);
   const isPromptOpenRef = useRef(false);
 
   useAppStateChange((appState) => {
-    if (appState === 'background' && !isPromptOpenRef.current) {
-      backgroundStartMsRef.current = clock.getNowMs();
-    } else if (appState === 'active' && backgroundStartMsRef.current !== null) {
-      if (clock.getNowMs() - backgroundStartMsRef.current >= GATE_BACKGROUND_TIMEOUT_MS) {
+    if (appState === 'background') {
+      const timeoutMs = isPromptOpenRef.current
+        ? GATE_PROMPT_TIMEOUT_MS
+        : GATE_BACKGROUND_TIMEOUT_MS;
+      lockDeadlineMsRef.current = clock.getNowMs() + timeoutMs;
+    } else if (appState === 'active') {
+      if (clock.getNowMs() >= lockDeadlineMsRef.current) {
         setIsUnlocked(false);
       }
-      backgroundStartMsRef.current = null;
+      lockDeadlineMsRef.current = Infinity;
     }
   });
 

@@ -10,6 +10,7 @@ import { CoverIllustration } from '../../../components/shared/Illustration';
 import { Screen } from '../../../components/shared/Screen';
 import { getAge } from '../../../domain/age';
 import { createGateQuestion } from '../../../domain/parentGate';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { useServices } from '../../../services/ServicesContext';
 import { selectChildRecords } from '../../../store/slices/familySlice';
@@ -28,6 +29,7 @@ export function GateScreen({ onPass }) {
   });
   const [digits, setDigits] = useState('');
   useSpokenPrompt('ask-a-grown-up');
+  useAnnouncement(digits);
 
   function submitAnswer() {
     if (Number(digits) === answer) {
@@ -60,7 +62,6 @@ export function GateScreen({ onPass }) {
             variant="display"
             color={colors.primary}
             aria-label={`Answer: ${digits || 'empty'}`}
-            aria-live="polite"
           >
             {digits || '?'}
           </AppText>

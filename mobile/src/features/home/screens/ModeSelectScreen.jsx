@@ -33,7 +33,8 @@ const MODE_CARDS = {
 export function ModeSelectScreen({ navigation }) {
   const { audio } = useServices();
   const { recentSessions } = useSelector(selectActiveRecord);
-  const { isCompact } = useLayoutSize();
+  const { isCompact, isTablet } = useLayoutSize();
+  const isTallPhone = !isCompact && !isTablet;
   const startBrushing = useStartBrushing();
   const [selectedMode, setSelectedMode] = useState(recentSessions.at(-1)?.mode ?? 'story');
   useSpokenPrompt('choose-mode');
@@ -67,12 +68,12 @@ export function ModeSelectScreen({ navigation }) {
       }
       contentStyle={styles.content}
     >
-      <Grid columnCount={2} role="radiogroup">
+      <Grid columnCount={isTallPhone ? 1 : 2} role="radiogroup">
         {Object.entries(MODE_CARDS).map(([mode, { title, subtitle }]) => (
           <CoverCard
             key={mode}
             imageKey={`modes/${mode}`}
-            aspectRatio={isCompact ? 4 / 3 : 1}
+            isHorizontal={isTallPhone}
             title={title}
             subtitle={subtitle}
             isSelected={mode === selectedMode}

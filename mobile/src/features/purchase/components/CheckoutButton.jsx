@@ -3,12 +3,19 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText, MaxFontScaleContext } from '../../../components/shared/AppText';
 import { Button } from '../../../components/shared/Button';
 import { Row } from '../../../components/shared/Row';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, maxFontScales, radii, sizes } from '../../../theme';
 import { describePlan } from '../planText';
+
+const STATUS_TEXTS = {
+  waiting: 'Waiting for the store…',
+  cancelled: 'Canceled. You weren’t charged.',
+};
 
 /** It does not scroll, so its text keeps the smaller scale limit. `product` is undefined while loading. */
 export function CheckoutButton({ product, checkout }) {
   const plan = product && describePlan(product);
+  useAnnouncement(STATUS_TEXTS[checkout.outcome]);
   return (
     <MaxFontScaleContext value={maxFontScales.child}>
       {plan && checkout.outcome !== 'waiting' ? (
@@ -18,16 +25,16 @@ export function CheckoutButton({ product, checkout }) {
           onPress={() => checkout.purchaseProduct(product.productId)}
         />
       ) : (
-        <Row accessible aria-busy aria-live="polite" style={styles.progress}>
+        <Row accessible aria-busy style={styles.progress}>
           <ActivityIndicator color={colors.gold} />
           <AppText variant="label" color={colors.textOnDark}>
-            {plan ? 'Waiting for the store…' : 'Getting prices…'}
+            {plan ? STATUS_TEXTS.waiting : 'Getting prices…'}
           </AppText>
         </Row>
       )}
       {checkout.outcome === 'cancelled' ? (
         <AppText role="alert" variant="smallBold" color={colors.gold} align="center">
-          Canceled. You weren’t charged.
+          {STATUS_TEXTS.cancelled}
         </AppText>
       ) : (
         <AppText variant="small" color={colors.primaryTint} align="center">

@@ -1,5 +1,4 @@
-import { useKeepAwake } from 'expo-keep-awake';
-
+import { KeepAwake } from '../../../components/shared/KeepAwake';
 import { ReadAlongLine } from '../../../components/shared/ReadAlongLine';
 import { getWordIndex } from '../../../domain/timeline';
 import { useTrackPlayback } from '../../../hooks/useTrackPlayback';
@@ -11,17 +10,23 @@ export function PageText({ story, pageIndex, positionMs = Infinity }) {
   ));
 }
 
-/** Reads the page aloud. `onFinish` is not called if the reading stops before the last word. */
-export function NarratedPageText({ story, pageIndex, onFinish }) {
+/** Reads the page aloud. It ends with `onFinish`, or with `onInterrupt` if it stops before the last word. */
+export function NarratedPageText({ story, pageIndex, onFinish, onInterrupt }) {
   const lastWordStartMs = story.pages[pageIndex].lines.at(-1).wordStartsMs.at(-1);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const positionMs = useTrackPlayback({
     audioKey: `stories/${story.id}/page-${pageIndex + 1}`,
     onStop(stopPositionMs) {
       if (stopPositionMs >= lastWordStartMs) {
         onFinish();
+      } else {
+        onInterrupt();
       }
     },
   });
-  return <PageText story={story} pageIndex={pageIndex} positionMs={positionMs} />;
+  return (
+    <>
+      <KeepAwake />
+      <PageText story={story} pageIndex={pageIndex} positionMs={positionMs} />
+    </>
+  );
 }

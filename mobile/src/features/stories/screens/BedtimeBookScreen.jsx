@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getStory } from '../../../catalog/stories';
 import { Button } from '../../../components/shared/Button';
@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/shared/IconButton';
 import { NightHeader, NightScreen } from '../../../components/shared/NightScreen';
 import { Row } from '../../../components/shared/Row';
 import { StepDots } from '../../../components/shared/StepDots';
+import { useExclusiveAudio } from '../../../hooks/useExclusiveAudio';
 import { useServices } from '../../../services/ServicesContext';
 import { colors, radii, spacing } from '../../../theme';
 import { BookEnding } from '../components/BookEnding';
@@ -24,6 +25,8 @@ export function BedtimeBookScreen({ navigation, route }) {
   const isEnding = pageIndex === story.pages.length;
   const pictureIndex = isEnding ? pageIndex - 1 : pageIndex;
   const PageTextView = isReadAloud && isFocused ? NarratedPageText : PageText;
+  const { width, height } = useWindowDimensions();
+  useExclusiveAudio();
 
   function turnPage(pageOffset) {
     if (isReadAloud) {
@@ -51,14 +54,19 @@ export function BedtimeBookScreen({ navigation, route }) {
         <StepDots stepName="Page" stepCount={story.pages.length} stepIndex={pictureIndex} />
       </NightHeader>
       <View style={styles.book}>
-        <View style={styles.picture}>
+        <View style={{ height: Math.min(width * 0.72, height / 2) }}>
           <StoryPicture story={story} pageIndex={pictureIndex} />
         </View>
         <ScrollView key={pageIndex} style={styles.textArea} contentContainerStyle={styles.text}>
           {isEnding ? (
             <BookEnding question={story.question} isReadAloud={isReadAloud} />
           ) : (
-            <PageTextView story={story} pageIndex={pageIndex} onFinish={() => turnPage(1)} />
+            <PageTextView
+              story={story}
+              pageIndex={pageIndex}
+              onFinish={() => turnPage(1)}
+              onInterrupt={() => setIsReadAloud(false)}
+            />
           )}
         </ScrollView>
       </View>
@@ -83,7 +91,6 @@ export function BedtimeBookScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   book: { flex: 1, borderRadius: radii.card, backgroundColor: colors.caption, overflow: 'hidden' },
-  picture: { width: '100%', aspectRatio: 4 / 3 },
   textArea: { flex: 1 },
   text: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.ms },
   mainButton: { flex: 1 },

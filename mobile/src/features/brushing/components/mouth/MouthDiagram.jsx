@@ -37,12 +37,7 @@ export function MouthDiagram({ scale }) {
           isCleared={bugIndex < clearedBugCount}
         />
       ))}
-      <DemoBrush
-        key={quadrantIndex}
-        point={BUG_POINTS[targetBugIndex]}
-        scale={scale}
-        isMoving={isRunning}
-      />
+      <DemoBrush key={quadrantIndex} bugIndex={targetBugIndex} scale={scale} isMoving={isRunning} />
     </View>
   );
 }
