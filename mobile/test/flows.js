@@ -10,10 +10,14 @@ export function getGateAnswer() {
   return leftFactor * rightFactor;
 }
 
-export async function enterGateAnswer(answer) {
+export async function enterGateDigits(answer) {
   for (const digit of String(answer)) {
     await pressButton(digit);
   }
+}
+
+export async function enterGateAnswer(answer) {
+  await enterGateDigits(answer);
   await pressButton('Check answer');
 }
 

@@ -24,6 +24,10 @@ test('story session', async ({ page, capture }) => {
 });
 
 test('toddler without the mirror', async ({ page, capture }) => {
+  // Chromium's test camera is always permitted, so the undecided state is injected.
+  await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'prompt' });
+  });
   await openApp(page, { ...buildSampleFamily(), settings: {} });
   await openHome(page, 'Theo');
   await capture('home-new-child');

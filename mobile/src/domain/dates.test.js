@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseLocalTime, setTimeZone } from '../../test/time';
 import { countDaysBetween, getLocalDate, getSessionSlot, shiftDate } from './dates';

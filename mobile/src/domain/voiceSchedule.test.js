@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DURATIONS_SEC } from './duration';
 import { scheduleVoiceClips } from './voiceSchedule';

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildRecord } from '../factories';
 import { openHome, openParentArea, passGate } from '../flows';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
