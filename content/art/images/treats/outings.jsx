@@ -16,7 +16,7 @@ import { Symmetric } from '../../shared/Symmetric.jsx';
 export function PlaygroundSlide() {
   return (
     <g>
-      <OakTree x={58} y={-8} scale={0.3} />
+      <OakTree x={76} y={-8} scale={0.24} />
       <GrassMound scale={1.15} color="#86DB55" />
       <StrokedPath d="M-82-26H-36M-82-54H-36M-82-82H-36" color={COLORS.gold} width={9} />
       <StrokedPath d="M-84 0V-156M-34 0V-156M-84-108H-34" color={COLORS.blue} width={12} />
@@ -24,8 +24,14 @@ export function PlaygroundSlide() {
         d="M-98-148Q-108-148-101-157L-65-194Q-59-200-53-194L-17-157Q-10-148-20-148Z"
         fill={COLORS.purple}
       />
-      <StrokedPath d="M-34-104C20-104 14-6 88-6" color={COLORS.red} width={26} />
-      <Gloss d="M-32-108C22-108 18-12 86-10" width={6} />
+      <StrokedPath d="M30-50V0" color={COLORS.blue} width={9} />
+      <path d="M-34-108H0C44-108 44-18 108-14L78 6C10 6 10-100-34-108Z" fill={COLORS.gold} />
+      <StrokedPath
+        d="M-34-110C12-104 8 4 76 6M-34-112H0C46-110 44-20 108-16"
+        color={COLORS.red}
+        width={9}
+      />
+      <Gloss d="M10-88C30-62 38-28 68-14" width={5} />
     </g>
   );
 }

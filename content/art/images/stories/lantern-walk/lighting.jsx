@@ -3,7 +3,6 @@ import { useId } from 'react';
 import { Firefly } from '../../../props/Firefly.jsx';
 import { Lantern } from '../../../props/Lantern.jsx';
 import { Glow } from '../../../shared/Glow.jsx';
-import { Symmetric } from '../../../shared/Symmetric.jsx';
 import { Tint } from '../../../shared/Tint.jsx';
 import { Transform } from '../../../shared/Transform.jsx';
 import { PALETTE } from './palette.js';
@@ -79,16 +78,6 @@ export function WallShadow({ color = PALETTE.shadow, opacity = 0.92, ...transfor
         <Transform {...transform} />
       </Tint>
     </g>
-  );
-}
-
-/** Two firefly lights that Clover and Milo mistake for eyes, in character coordinates. */
-export function MonsterEyes() {
-  return (
-    <Symmetric>
-      <Glow x={46} y={-254} radius={56} />
-      <circle cx={46} cy={-254} r={17} fill={PALETTE.highlight} />
-    </Symmetric>
   );
 }
 

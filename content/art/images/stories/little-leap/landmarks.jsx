@@ -3,7 +3,6 @@ import { GradientPath } from '../../../shared/GradientPath.jsx';
 import { mixColors } from '../../../shared/mixColors.js';
 import { PolkaDots } from '../../../shared/PolkaDots.jsx';
 import { RadialRepeat } from '../../../shared/RadialRepeat.jsx';
-import { ShadedOval } from '../../../shared/ShadedOval.jsx';
 import { ShadedPath } from '../../../shared/ShadedPath.jsx';
 import { StrokedPath } from '../../../shared/StrokedPath.jsx';
 import { Symmetric } from '../../../shared/Symmetric.jsx';
@@ -41,20 +40,6 @@ export function PinkLily(transform) {
         <Petal rotation={48} scale={0.72} lightness={0.5} />
       </Symmetric>
       <Petal y={4} scale={0.5} lightness={0.66} />
-    </Transform>
-  );
-}
-
-export function PinkLilyFromAbove(transform) {
-  return (
-    <Transform {...transform}>
-      <circle cx={14} cy={18} r={122} fill={PALETTE.reed} opacity={0.3} />
-      {[1, 0.8, 0.55].map((scale, index) => (
-        <RadialRepeat key={scale} count={8} scale={scale} rotation={index * 22.5}>
-          <Petal lightness={index * 0.3} />
-        </RadialRepeat>
-      ))}
-      <ShadedOval rx={30} fill="#FFC933" />
     </Transform>
   );
 }

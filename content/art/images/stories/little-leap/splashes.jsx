@@ -2,13 +2,12 @@ import { Droplet } from '../../../props/Droplet.jsx';
 import { Ripples } from '../../../scenery/Ripples.jsx';
 import { Gloss } from '../../../shared/Gloss.jsx';
 import { GradientPath } from '../../../shared/GradientPath.jsx';
-import { PolkaDots } from '../../../shared/PolkaDots.jsx';
 import { ShadedPath } from '../../../shared/ShadedPath.jsx';
 import { StrokedPath } from '../../../shared/StrokedPath.jsx';
 import { Transform } from '../../../shared/Transform.jsx';
 import { PALETTE } from './palette.js';
 
-const JET = 'M-56 0C-36-110-40-240 44-296L96-240C40-200 24-110 56 0Z';
+const JET = 'M-56 0C-30-100-44-220 16-284C60-328 126-280 92-236C44-184 24-110 56 0Z';
 const JETS = [
   { x: 30, rotation: -2, scale: 1.12 },
   { x: 70, rotation: 18, scale: 0.98 },
@@ -24,11 +23,18 @@ const JETS = [
 export function WaterJet(transform) {
   return (
     <Transform {...transform}>
-      <GradientPath d={JET} colors={['#8AE3FA', '#38B6F0', '#1F97E0']} />
-      <Gloss d="M-12-90Q-6-170 18-216M18-60Q16-90 18-116" />
-      <PolkaDots points="32,-268 62,-276 88,-238" radius={25} color={PALETTE.spray} />
-      <PolkaDots points="34,-284 66,-296 92,-274 102,-246" radius={22} />
-      <PolkaDots points="8,-258 128,-216 124,-306" radius={9} />
+      <GradientPath
+        d={JET}
+        colors={['#7FDCFA', '#38B2F0', '#1C8FDD']}
+        stroke={PALETTE.spray}
+        strokeWidth={3}
+      />
+      <path
+        d="M2-268C48-338 134-282 92-234Q76-230 78-250Q58-246 56-268Q38-256 30-272Q14-254 2-268Z"
+        fill={PALETTE.foam}
+      />
+      <Droplet x={122} y={-296} rotation={235} scale={0.75} color="#4FC2F5" />
+      <Gloss d="M-8-130Q-2-214 36-262" opacity={0.9} />
     </Transform>
   );
 }

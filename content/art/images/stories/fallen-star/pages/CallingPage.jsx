@@ -1,14 +1,9 @@
-import { Beak } from '../../../../characters/face/Beak.jsx';
-import { MOUTH_SHAPES } from '../../../../characters/face/mouthShapes.js';
 import { Clip } from '../../../../characters/parts/Clip.jsx';
-import { SPECIES } from '../../../../characters/species/index.js';
 import { MotionLines } from '../../../../shared/MotionLines.jsx';
-import { PolkaDots } from '../../../../shared/PolkaDots.jsx';
-import { COLORS } from '../../../../shared/propColors.js';
 import { Tint } from '../../../../shared/Tint.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Vignette } from '../../../../shared/Vignette.jsx';
-import { Caterpillar, Fern, Hazel } from '../cast.jsx';
+import { Caterpillar, Dottie, Fern, Hazel } from '../cast.jsx';
 import {
   Cabbage,
   CabbageLeaf,
@@ -28,20 +23,16 @@ const CALLING_POSE = {
   rightHand: { x: 84, y: -176, bend: 26, gesture: 'open', layer: 'front' },
 };
 
+const PEEKING_PROPS = { pose: 'hands-behind', expression: 'calm', gaze: [-1, 0], headTurn: -0.3 };
+
 function HidingFriends(transform) {
   return (
     <Transform {...transform}>
       <Clip d="M-300-400H300V-60H-300Z">
-        <Fern x={10} y={96} scale={0.8} expression="blink" />
+        <Fern x={48} y={-12} scale={0.62} rotation={6} {...PEEKING_PROPS} />
+        <Dottie x={-44} y={-22} scale={0.58} rotation={-16} {...PEEKING_PROPS} />
       </Clip>
       <TinyBush />
-      <Transform x={-66} y={-46} rotation={10}>
-        <Beak shape={MOUTH_SHAPES.smile} beak={SPECIES.duck.beak} />
-        <PolkaDots points="-20,-42 20,-42" radius={14} />
-        <PolkaDots points="-25,-42 15,-42" radius={8} color={COLORS.ink} />
-      </Transform>
-      <PolkaDots points="10,-104 56,-104" radius={15} />
-      <PolkaDots points="4,-104 50,-104" radius={9} color={COLORS.ink} />
     </Transform>
   );
 }
@@ -54,18 +45,18 @@ export function CallingPage() {
         <CabbageRow y={700} scale={0.85} isSquashed />
       </Tint>
       <Vignette color="#0E0A38" opacity={0.6} />
-      <HidingFriends x={1005} y={745} scale={0.92} />
-      <Star x={215} y={590} scale={2.4} rotation={-24} expression="sad" isFaded />
+      <HidingFriends x={1005} y={760} scale={0.98} />
+      <Star x={200} y={600} scale={2.1} rotation={-24} expression="sad" isFaded />
       <Hazel
-        x={625}
-        y={880}
-        scale={1.75}
+        x={590}
+        y={860}
+        scale={1.62}
         pose={CALLING_POSE}
         expression={{ base: 'sad', mouth: 'yawn' }}
         gaze={[1, -0.6]}
         hat={<CabbageLeaf x={-10} y={-30} rotation={-70} />}
       />
-      <MotionLines d="M866 330Q900 360 900 410M904 280Q958 330 956 400M944 230Q1016 300 1012 390" />
+      <MotionLines d="M812 380Q846 410 846 460M850 330Q904 380 902 450M890 280Q962 350 958 440" />
       <Cabbage x={330} y={870} scale={1.2} isSquashed />
       <Cabbage x={900} y={860} scale={1.2} rotation={-6} isSquashed />
       <Caterpillar x={895} y={800} expression="sad" isMirrored />

@@ -1,3 +1,4 @@
+import { CastShadow } from '../../../../scenery/CastShadow.jsx';
 import { Sunburst } from '../../../../scenery/Sunburst.jsx';
 import { Blur } from '../../../../shared/Blur.jsx';
 import { MotionLines } from '../../../../shared/MotionLines.jsx';
@@ -7,21 +8,23 @@ import { CloudSea, Highlands, NightPine, Summit } from '../Highlands.jsx';
 import { Star, Stardust } from '../Star.jsx';
 
 const DANGLING_POSE = {
-  headTilt: -12,
-  leftHand: { x: -160, y: -160, bend: 16, gesture: 'open' },
-  rightHand: { x: 140, y: -372, bend: 40, layer: 'front' },
-  leftFoot: { x: -56, y: 6, rotation: -36 },
-  rightFoot: { x: 50, y: -10, rotation: 40 },
+  headTilt: -34,
+  bodyTurn: 0.8,
+  leftHand: { x: 84, y: -244, bend: -34, layer: 'front' },
+  rightHand: { x: 128, y: -250, bend: 16, layer: 'back' },
+  leftFoot: { x: -46, y: 22, rotation: 70 },
+  rightFoot: { x: 34, y: 14, bend: 10, rotation: 44 },
 };
 const CATCHING_POSE = {
-  base: 'reach',
-  lean: 4,
-  leftHand: { x: -130, y: -176, bend: 14, gesture: 'open' },
-  rightHand: { x: 170, y: -150, layer: 'back' },
+  base: 'walk',
+  lean: 2,
+  headTilt: -14,
+  leftHand: { x: 92, y: -104, bend: -16, gesture: 'open', layer: 'front' },
+  rightHand: { x: 156, y: -150, bend: 16, gesture: 'open' },
 };
 const STAR_FAMILY = [
   { x: 170, y: 230, scale: 0.85, rotation: -14, expression: 'joy' },
-  { x: 350, y: 150, scale: 0.5, rotation: 12, expression: 'happy' },
+  { x: 340, y: 130, scale: 0.5, rotation: 12, expression: 'happy' },
   { x: 1060, y: 200, scale: 0.7, rotation: 16, expression: 'laugh' },
   { x: 1050, y: 390, scale: 0.42, rotation: -10, expression: 'wink' },
 ];
@@ -43,23 +46,28 @@ export function DanglingPage() {
 
       <CloudSea y={800} color="#B9B0F2" />
       <Summit x={570} y={860} scale={2.5} />
-      <Star x={735} y={215} scale={2.1} rotation={-14} expression="joy" />
+      <Star x={700} y={205} scale={1.9} rotation={-24} expression="joy" />
       {STAR_FAMILY.map((star) => (
         <Star key={star.x} {...star} />
       ))}
       <Hazel
-        x={568}
-        y={696}
+        x={572}
+        y={596}
         scale={0.82}
+        rotation={3}
         pose={DANGLING_POSE}
         expression={{ base: 'happy', brows: 'raised', mouth: 'laugh' }}
         gaze={[-0.6, 0.8]}
         hasShadow={false}
       />
-      <MotionLines d="M510 730Q570 756 640 730" width={6} />
-      <Fern x={265} y={870} scale={1} pose={CATCHING_POSE} gaze={[1, -0.8]} />
-      <Dottie x={850} y={865} scale={0.98} pose={CATCHING_POSE} gaze={[1, -0.8]} isMirrored />
-      <Caterpillar x={570} y={835} expression="joy" isMirrored />
+      <MotionLines
+        d="M474 520Q470 570 500 606M444 534Q442 584 470 618M668 510Q678 556 654 594"
+        width={7}
+      />
+      <CastShadow x={580} y={830} radius={70} />
+      <Fern x={290} y={860} scale={0.92} pose={CATCHING_POSE} gaze={[1, -0.8]} />
+      <Dottie x={860} y={855} scale={0.92} pose={CATCHING_POSE} gaze={[1, -0.8]} isMirrored />
+      <Caterpillar x={690} y={870} expression="joy" isMirrored />
       <NightPine x={1160} y={1040} scale={0.9} />
     </>
   );

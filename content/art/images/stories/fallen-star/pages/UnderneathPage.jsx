@@ -1,4 +1,6 @@
+import { Droplet } from '../../../../props/Droplet.jsx';
 import { MotionLines } from '../../../../shared/MotionLines.jsx';
+import { COLORS } from '../../../../shared/propColors.js';
 import { Caterpillar, Dottie, Fern, Hazel } from '../cast.jsx';
 import { CloudSea, Highlands, NightPine, Slope } from '../Highlands.jsx';
 import { Star } from '../Star.jsx';
@@ -9,8 +11,8 @@ const BUCKLING_POSE = {
   lean: -4,
   headTilt: 9,
   headTurn: 0.2,
-  leftHand: { x: -148, y: -268, bend: 30, gesture: 'spread' },
-  rightHand: { x: 148, y: -256, bend: 30, gesture: 'spread' },
+  leftHand: { x: -146, y: -296, bend: 38, gesture: 'spread' },
+  rightHand: { x: 146, y: -278, bend: 38, gesture: 'spread' },
   leftFoot: { x: -76, bend: 18 },
   rightFoot: { x: 80, bend: 18 },
 };
@@ -24,7 +26,7 @@ const OFFERING_POSE = {
   leftFoot: { x: -58, y: -8, rotation: 26 },
 };
 
-const STAR = { x: 598, y: 268, scale: 2.65, rotation: 4, expression: 'scared', gaze: [0, 1] };
+const STAR = { x: 598, y: 248, scale: 2.5, rotation: 4, expression: 'scared', gaze: [0, 1] };
 
 export function UnderneathPage() {
   return (
@@ -38,7 +40,7 @@ export function UnderneathPage() {
         y={785}
         scale={1.02}
         pose={BUCKLING_POSE}
-        expression={{ base: 'strain', eyes: ['open', 'squeezed'], mouth: 'grin' }}
+        expression={{ base: 'strain', brows: 'worried', mouth: 'smile', effect: 'flush' }}
         gaze={[1, 0]}
       />
       {/* The second copy covers Hazel's spikes, while the halo stays behind her. */}
@@ -47,6 +49,8 @@ export function UnderneathPage() {
         d="M456 720l-12 14l12 14l-12 14M720 712l12 14l-12 14l12 14M340 150Q310 170 304 204M850 170Q884 190 888 226M884 150Q914 170 920 204"
         width={6}
       />
+      <Droplet x={392} y={580} rotation={70} scale={0.8} color={COLORS.sky} />
+      <Droplet x={790} y={530} rotation={-70} scale={0.8} color={COLORS.sky} />
       <Fern
         x={205}
         y={805}

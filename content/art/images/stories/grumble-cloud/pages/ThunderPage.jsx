@@ -46,7 +46,13 @@ export function ThunderPage() {
       <Vignette opacity={0.5} />
       <LightningBolt x={120} y={320} scale={1.25} rotation={8} />
       <LightningBolt x={1070} y={280} scale={0.9} rotation={-14} isMirrored />
-      <StormCloud x={600} y={110} scale={2.3} faceY={34} />
+      <StormCloud
+        x={600}
+        y={110}
+        scale={2.3}
+        faceY={34}
+        expression={{ base: 'angry', eyes: 'squeezed', brows: 'flat', mouth: 'wavy' }}
+      />
       <Glow x={400} y={580} radius={340} color="#FF6F61" opacity={0.8} />
       <Bruno
         x={400}

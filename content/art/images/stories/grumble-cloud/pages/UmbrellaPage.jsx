@@ -23,21 +23,21 @@ const SHELTERING_POSE = {
 const RAIN_AREAS = [
   [195, 170, 80, 620],
   [945, 170, 80, 620],
-  [270, 190, 680, 130],
+  [270, 270, 680, 130],
 ];
 
 function RainColumn() {
   return (
     <g>
       <GradientPath
-        d="M200 60H1010L1075 790H945L925 340H295L275 790H135Z"
+        d="M200 160H1010L1075 790H945L905 420H315L275 790H135Z"
         colors={['#3D3C96', '#5C7FD6']}
         opacity={0.88}
       />
       <ellipse cx={605} cy={790} rx={480} ry={66} fill="#79A5E6" />
       <ellipse cx={610} cy={776} rx={336} ry={62} fill="#FFE6AE" />
       <MotionLines
-        d="M210 160L155 780M250 190L215 780M286 340L262 780M1000 160L1055 780M965 190L1000 780M934 340L958 780"
+        d="M210 160L155 780M250 190L215 780M296 420L262 780M1000 160L1055 780M965 190L1000 780M926 440L958 780"
         width={4}
         strokeDasharray="46 60"
         opacity={0.4}
@@ -61,17 +61,17 @@ export function UmbrellaPage() {
         <Sailboat x={95} y={535} scale={0.3} />
       </Beach>
       <RainColumn />
-      <StormCloud x={605} y={20} scale={1.72} color="#6660A8" expression="sad" faceY={46} />
+      <StormCloud x={605} y={128} scale={1.6} color="#6660A8" expression="sad" faceY={36} />
       <Glow x={620} y={560} radius={380} radiusY={280} color="#FFE2A8" opacity={0.85} />
-      <Bruno x={440} y={800} scale={1.2} pose={SLUMPED_POSE} expression="sad" gaze={[0.5, 0.8]} />
+      <Bruno x={448} y={810} scale={1.04} pose={SLUMPED_POSE} expression="sad" gaze={[0.5, 0.8]} />
       <Ripple
-        x={790}
-        y={800}
-        scale={1.04}
+        x={765}
+        y={810}
+        scale={0.94}
         pose={SHELTERING_POSE}
         expression="calm"
         gaze={[1, -0.2]}
-        heldRight={<BeachUmbrella shaftLength={330} rotation={3} />}
+        heldRight={<BeachUmbrella shaftLength={292} rotation={3} />}
         isMirrored
       />
       <PurpleStarfish x={85} y={730} rotation={-10} />

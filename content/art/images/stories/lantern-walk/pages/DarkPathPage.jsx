@@ -17,7 +17,7 @@ const TIPTOE_POSE = {
   lean: -5,
   headTilt: 2,
   offset: [0, -14],
-  leftHand: { x: 104, y: -132, bend: -28 },
+  leftHand: { x: 6, y: -112, bend: -26, layer: 'front' },
   rightHand: { x: 132, y: -146, bend: 12, layer: 'middle' },
   leftFoot: { x: -30, y: -14, rotation: 42 },
   rightFoot: { x: 54, y: -26, bend: 18, rotation: 24 },
@@ -51,13 +51,13 @@ export function DarkPathPage() {
           y={780}
           scale={1.25}
           pose={TIPTOE_POSE}
-          expression="scared"
+          expression={{ base: 'scared', mouth: 'wavy' }}
           headTurn={0.3}
           gaze={[-1, -0.2]}
         />
       </RimLight>
       <StrokedPath
-        d="M232 590q-14 14 0 28t0 28M206 604q-10 10 0 20t0 20"
+        d="M196 400l-14 18l14 18l-14 18l14 18M168 416l-10 14l10 14l-10 14M548 390l14 18l-14 18l14 18l-14 18M578 406l10 14l-10 14l10 14"
         color="#BFD8FF"
         width={6}
       />

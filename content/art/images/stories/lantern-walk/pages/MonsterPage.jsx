@@ -8,14 +8,8 @@ import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Boulder } from '../Boulder.jsx';
 import { Clover, Milo, NightSnail } from '../cast.jsx';
 import { Forest, Undergrowth } from '../Forest.jsx';
-import {
-  GlowingFirefly,
-  GlowingLantern,
-  Halo,
-  MonsterEyes,
-  RimLight,
-  WallShadow,
-} from '../lighting.jsx';
+import { GlowingFirefly, GlowingLantern, Halo, RimLight, WallShadow } from '../lighting.jsx';
+import { MonsterFace } from '../MonsterFace.jsx';
 import { PALETTE } from '../palette.js';
 
 const STARTLED_POSE = {
@@ -43,10 +37,10 @@ export function MonsterPage() {
       </Transform>
       <Boulder x={830} y={770} rotation={-8} scale={1.04} lightColor="#C9F5B0">
         <g transform="translate(10 24) skewX(7) scale(1.28 1.46)">
-          <WallShadow color="#1C1755">
+          <WallShadow color="#54409E">
             <Milo pose={LOOMING_POSE} hasShadow={false} isMirrored />
           </WallShadow>
-          <MonsterEyes />
+          <MonsterFace />
         </g>
       </Boulder>
       <Vignette color={PALETTE.night} opacity={0.75} />
@@ -61,7 +55,7 @@ export function MonsterPage() {
           scale={1.16}
           rotation={-6}
           pose={STARTLED_POSE}
-          expression={{ base: 'scared', mouth: 'wail', earDroop: -0.05 }}
+          expression={{ base: 'scared', mouth: 'yawn', earDroop: -0.05 }}
           gaze={[1, -0.6]}
           hasShadow={false}
         />

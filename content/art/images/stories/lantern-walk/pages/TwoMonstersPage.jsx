@@ -8,7 +8,8 @@ import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Clover, Milo, NightSnail } from '../cast.jsx';
 import { FallenLog } from '../FallenLog.jsx';
 import { Forest } from '../Forest.jsx';
-import { GlowingLantern, Halo, MonsterEyes, RimLight, WallShadow } from '../lighting.jsx';
+import { GlowingLantern, Halo, RimLight, WallShadow } from '../lighting.jsx';
+import { MonsterFace } from '../MonsterFace.jsx';
 import { FOREST_COLORS, PALETTE } from '../palette.js';
 
 const GASPING_POSE = {
@@ -30,8 +31,10 @@ const MONSTER_POSE = {
 function ImaginedMonster({ children, ...transform }) {
   return (
     <Transform {...transform}>
-      <WallShadow opacity={1}>{children}</WallShadow>
-      <MonsterEyes />
+      <WallShadow color="#6250A6" opacity={1}>
+        {children}
+      </WallShadow>
+      <MonsterFace />
     </Transform>
   );
 }

@@ -1,95 +1,45 @@
 import { Goldfish } from '../../../../props/Goldfish.jsx';
+import { Cloud } from '../../../../scenery/Cloud.jsx';
 import { ForegroundLeaves } from '../../../../scenery/ForegroundLeaves.jsx';
-import { buildScallopPath } from '../../../../scenery/outlines.js';
 import { Ripples } from '../../../../scenery/Ripples.jsx';
-import { Water } from '../../../../scenery/Water.jsx';
-import { Glow } from '../../../../shared/Glow.jsx';
-import { Scatter } from '../../../../shared/Scatter.jsx';
-import { Transform } from '../../../../shared/Transform.jsx';
+import { EmphasisLines } from '../../../../shared/EmphasisLines.jsx';
 import { Pip, SailingLadybug } from '../cast.jsx';
-import { PinkLilyFromAbove, BigLilyPad } from '../landmarks.jsx';
+import { BigLilyPad, JumpingStone, PinkLily } from '../landmarks.jsx';
 import { PALETTE } from '../palette.js';
-import { Spray } from '../splashes.jsx';
+import { Pond, Reeds } from '../Pond.jsx';
+import { Foam, LeapTrail, SplashCrown } from '../splashes.jsx';
 
-const SPLASH_RAY = 'M-60-160Q-2-200-18-268C-30-318 40-314 22-268Q2-200 60-160Z';
-const RAY_SCALES = [
-  1, 0.8, 0.95, 0.85, 0.74, 0.72, 0.76, 0.98, 0.8, 1.06, 0.84, 0.94, 1.1, 0.78, 0.9,
-];
 const STRETCHING_POSE = {
-  headTilt: -34,
-  headTurn: 0.5,
-  leftHand: { x: -160, y: -110, bend: 14 },
-  rightHand: { x: 134, y: -270, bend: 10 },
-  leftFoot: { x: -70, y: 70, bend: 16, rotation: 60 },
-  rightFoot: { x: 74, y: 66, bend: 16, rotation: 40 },
+  lean: 20,
+  headTilt: -18,
+  headTurn: 0.6,
+  bodyTurn: 0.6,
+  leftHand: { x: -140, y: -200, bend: 16 },
+  rightHand: { x: 190, y: -104, bend: -6, layer: 'front' },
+  leftFoot: { x: -150, y: -84, bend: 20, rotation: 110 },
+  rightFoot: { x: -30, y: -40 },
 };
 
 export function AlmostPage() {
   return (
     <>
-      <Water area={[0, 0, 1200, 900]} colors={['#5FDDE0', '#1C9CD6']} />
-      <Scatter
-        area={[0, 0, 1200, 900]}
-        count={34}
-        maxRotation={90}
-        opacity={0.13}
-        scaleRange={[0.5, 1.4]}
-      >
-        <ellipse rx={30} ry={20} fill={PALETTE.deepWater} />
-      </Scatter>
-      {[290, 360, 450].map((radius, index) => (
-        <circle
-          key={radius}
-          cx={430}
-          cy={490}
-          r={radius}
-          fill="none"
-          stroke={PALETTE.foam}
-          strokeWidth={10 - index * 2}
-          strokeDasharray="260 36"
-          opacity={0.6 - index * 0.17}
-        />
-      ))}
-      <Transform x={430} y={490} scale={1.12} rotation={-30}>
-        {RAY_SCALES.map((scale, index) => (
-          <path
-            key={index}
-            d={SPLASH_RAY}
-            transform={`rotate(${index * 24 + scale * 40}) scale(${scale})`}
-            fill={index % 3 ? PALETTE.foam : PALETTE.spray}
-          />
-        ))}
-        <path
-          d={buildScallopPath({ radiusX: 195, radiusY: 190, lobeCount: 15, seed: 4 })}
-          fill={PALETTE.foam}
-        />
-        <path
-          d={buildScallopPath({ radiusX: 160, radiusY: 150, lobeCount: 12, seed: 2 })}
-          fill={PALETTE.shallows}
-        />
-        <Spray radius={320} angles={[-170, 10]} count={15} />
-      </Transform>
-      <BigLilyPad x={1066} y={530} flattening={1} scale={1.02}>
-        <PinkLilyFromAbove x={-70} y={-40} />
+      <Pond horizonY={360} panX={90}>
+        <Cloud x={930} y={130} scale={0.8} variant={1} />
+      </Pond>
+      <JumpingStone x={110} y={410} scale={0.34} />
+      <LeapTrail d="M110 390C130 90 380 70 470 270" color="#FF8A3D" />
+      <BigLilyPad x={1090} y={670} scale={0.9}>
+        <PinkLily x={-30} y={-10} scale={0.9} />
       </BigLilyPad>
-      <Pip
-        x={315}
-        y={605}
-        scale={1.3}
-        rotation={52}
-        pose={STRETCHING_POSE}
-        expression="happy"
-        gaze={[1, 0.2]}
-      />
-      <Glow x={790} y={290} radius={100} radiusY={50} color={PALETTE.deepWater} />
-      <Ripples x={755} y={300} scale={0.5} />
-      <Goldfish x={850} y={280} scale={0.95} rotation={-28} expression="joy" />
-      <SailingLadybug x={710} y={755} expression="joy" isMirrored />
-      <BigLilyPad flattening={1} x={110} y={130} scale={0.24} rotation={40} />
-      <BigLilyPad flattening={1} x={250} y={50} scale={0.16} rotation={-20} />
-      <BigLilyPad flattening={1} x={560} y={890} scale={0.2} rotation={-60} />
-      <ForegroundLeaves x={-40} y={950} scale={0.7} />
-      <ForegroundLeaves x={1230} y={-40} scale={0.8} rotation={180} />
+      <SplashCrown x={450} y={730} scale={1.1} />
+      <Pip x={470} y={775} scale={1.4} pose={STRETCHING_POSE} gaze={[1, 0.5]} />
+      <Foam x={450} y={738} scale={1.1} />
+      <EmphasisLines x={800} y={610} scale={0.8} color={PALETTE.sunshine} />
+      <Ripples x={900} y={500} scale={0.6} />
+      <Goldfish x={890} y={450} scale={0.9} rotation={28} expression="joy" isMirrored />
+      <SailingLadybug x={820} y={830} expression="joy" isMirrored />
+      <Reeds x={-20} y={950} scale={0.8} />
+      <ForegroundLeaves x={1230} y={960} scale={0.6} isMirrored />
     </>
   );
 }

@@ -6,10 +6,10 @@ import { Pond, Reeds } from '../Pond.jsx';
 import { Foam, LeapTrail, SplashCrown } from '../splashes.jsx';
 
 const FLOPPING_POSE = {
-  headTilt: -50,
+  headTilt: -62,
   bodyTurn: 0.8,
-  leftHand: { x: -140, y: -40, bend: 10, layer: 'back' },
-  rightHand: { x: 56, y: -370, bend: 20, layer: 'back' },
+  leftHand: { x: -160, y: -44, bend: 10, layer: 'back' },
+  rightHand: { x: 40, y: -346, bend: 14, layer: 'back' },
   leftFoot: { x: -100, y: 50, bend: 26, rotation: 120 },
   rightFoot: { x: -20, y: 84, bend: 22, rotation: 80 },
 };

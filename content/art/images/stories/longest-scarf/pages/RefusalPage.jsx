@@ -25,8 +25,8 @@ const HOARDING_POSE = {
   headTilt: -22,
   headTurn: 1,
   bodyTurn: 0.4,
-  leftHand: { x: -6, y: -78, bend: -20, layer: 'front' },
-  rightHand: { x: 52, y: -76, bend: -24, layer: 'front' },
+  leftHand: { x: 40, y: -92, bend: -24, layer: 'front' },
+  rightHand: { x: 84, y: -70, bend: -22, layer: 'front' },
 };
 
 export function RefusalPage() {
@@ -62,7 +62,7 @@ export function RefusalPage() {
         x={485}
         y={815}
         scale={1.2}
-        pose={{ ...BEGGING_POSE, tailRotation: -62 }}
+        pose={{ ...BEGGING_POSE, tailRotation: -22 }}
         expression="worried"
         gaze={[1, 0.2]}
         glasses={<FrostedCheeks />}

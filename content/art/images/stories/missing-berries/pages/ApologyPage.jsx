@@ -14,15 +14,13 @@ import { PALETTE } from '../palette.js';
 const ASHAMED_POSE = {
   headTilt: 7,
   headTurn: 0.45,
-  leftHand: { x: 0, y: -116, bend: -26, gesture: 'spread', layer: 'front' },
-  rightHand: { x: 126, y: -124, bend: 14, gesture: 'open' },
+  leftHand: { x: -6, y: -96, bend: -26, gesture: 'spread', layer: 'front' },
+  rightHand: { x: 98, y: -76, bend: -10 },
 };
 const LISTENING_POSE = {
-  base: 'hold',
   headTilt: -3,
   headTurn: 0.75,
-  leftHand: { x: -8, y: -128 },
-  rightHand: { x: 30, y: -130 },
+  rightHand: { x: 136, y: -124, bend: 16, gesture: 'open' },
 };
 
 export function ApologyPage() {
@@ -39,9 +37,9 @@ export function ApologyPage() {
       <Vignette color={PALETTE.shade} />
       <Ziggy x={325} y={935} scale={1.9} pose={ASHAMED_POSE} expression="sad" gaze={[0.8, -0.2]} />
       <Poppy
-        x={970}
-        y={1030}
-        scale={1.75}
+        x={965}
+        y={945}
+        scale={1.6}
         pose={LISTENING_POSE}
         expression={{ base: 'calm', brows: 'worried' }}
         gaze={[1, 0]}
@@ -52,7 +50,7 @@ export function ApologyPage() {
           <Blueberry scale={1.2} />
         </GridRepeat>
       </SpeechBubble>
-      <KitchenBee x={680} y={640} isMirrored />
+      <KitchenBee x={690} y={560} isMirrored />
     </>
   );
 }

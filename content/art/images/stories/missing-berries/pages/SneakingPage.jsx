@@ -6,7 +6,7 @@ import { ShadedOval } from '../../../../shared/ShadedOval.jsx';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
 import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Basket } from '../baking.jsx';
-import { MagnifyingGlass, Olive } from '../cast/Olive.jsx';
+import { BlueWing, MagnifyingGlass, Olive } from '../cast/Olive.jsx';
 import { Poppy } from '../cast/Poppy.jsx';
 import { Ziggy } from '../cast/Ziggy.jsx';
 import { Doorway, GardenWindow, JamShelf } from '../kitchen/furniture.jsx';
@@ -19,7 +19,7 @@ const PUZZLED_POSE = {
   base: 'think',
   headTilt: 7,
   headTurn: 0.2,
-  leftHand: { x: -190, y: -112, bend: -10 },
+  leftHand: { x: -150, y: -104, bend: -10 },
 };
 const COUNTING_POSE = {
   headTilt: -5,
@@ -55,14 +55,15 @@ export function SneakingPage() {
         expression="thinking"
         gaze={[0.4, 1]}
       />
-      <Ziggy x={195} y={675} scale={0.86} pose={COUNTING_POSE} expression="calm" gaze={[1, -0.6]} />
-      <ShadedOval x={146} y={550} rx={24} ry={22} fill={SPECIES.panda.colors.paw}>
+      <Ziggy x={250} y={705} scale={0.86} pose={COUNTING_POSE} expression="calm" gaze={[1, -0.6]} />
+      <ShadedOval x={190} y={592} rx={22} ry={20} fill={SPECIES.panda.colors.paw}>
         <StrokedPath d="M8 0H24M4 11H20" color={INK} width={3} />
       </ShadedOval>
-      <CastShadow x={505} y={765} radius={125} />
-      <Basket x={500} y={765} scale={0.9} />
+      <CastShadow x={485} y={800} radius={125} />
+      <Basket x={480} y={800} scale={0.9} />
       <QuestionMark x={625} y={350} rotation={12} />
-      <JuiceDrip x={700} y={772} scale={0.8} height={80} />
+      <BlueWing x={790} y={625} scale={0.64} rotation={6} />
+      <JuiceDrip x={656} y={752} scale={0.8} height={150} />
       <Olive
         x={830}
         y={775}

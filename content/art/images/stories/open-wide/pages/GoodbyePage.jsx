@@ -22,12 +22,12 @@ export function GoodbyePage() {
     <>
       <Riverbank sky="afternoon" riverY={500} ridge={[600, 610, 680, 720, 740]} sunX={1040} />
       <ShadedPath d="M170 740Q240 850 600 880L1200 900V800Q640 760 420 730Z" fill="#F9E2A8" />
-      <Lodge x={270} y={730} scale={1.12} signRotation={30}>
+      <Lodge x={270} y={730} scale={1.12} signRotation={-16}>
         <Towel x={190} y={-410} rotation={34} scale={0.6} />
         <Timber
-          scale={0.74}
+          scale={0.8}
           pose="wave"
-          expression={{ base: 'scared', brows: 'raised', mouth: 'clenched' }}
+          expression={{ base: 'surprised', mouth: 'smile' }}
           headTurn={0.3}
           gaze={[0.6, 0]}
         />
@@ -37,8 +37,7 @@ export function GoodbyePage() {
         y={830}
         scale={1.35}
         pose={SKIPPING_POSE}
-        expression={{ base: 'wink', mouth: 'laugh' }}
-        gaze={[-1, 0]}
+        expression="joy"
         heldRight={
           <Transform rotation={12}>
             <Toothbrush y={40} scale={1.25} color={PALETTE.chair} />

@@ -14,8 +14,8 @@ const ROARING_POSE = {
   headTilt: -14,
   headTurn: 0.8,
   bodyTurn: 0.6,
-  leftHand: { x: -140, y: -110, bend: 8, gesture: 'spread' },
-  rightHand: { x: 136, y: -96, gesture: 'spread', layer: 'back' },
+  leftHand: { x: -146, y: -132, bend: 18, gesture: 'open' },
+  rightHand: { x: 150, y: -116, bend: 14, gesture: 'open', layer: 'back' },
   leftFoot: { x: -64, y: -6, rotation: 20 },
   rightFoot: { x: 54 },
 };
@@ -30,15 +30,7 @@ export function GustPage() {
         <Clam x={764} y={690} rotation={14} scale={0.85} expression="surprised" />
       </Riverbank>
       <RoarGust x={420} y={490} rotation={-10} scale={0.8} />
-      <RoaringSunny
-        x={310}
-        y={800}
-        scale={1.48}
-        pose={ROARING_POSE}
-        eyes="wide"
-        brows="worried"
-        gaze={[1, -0.4]}
-      />
+      <RoaringSunny x={310} y={800} scale={1.48} pose={ROARING_POSE} eyes="wide" gaze={[1, -0.4]} />
       <Dottie
         x={770}
         y={540}

@@ -53,7 +53,7 @@ export function PlantingPage() {
         y={790}
         scale={1.55}
         pose={COMMANDING_POSE}
-        expression="determined"
+        expression={{ base: 'sing', eyes: 'open' }}
         gaze={[1, 0.9]}
       />
       <ThoughtBubble x={830} y={245} scale={0.92} tail={[-190, 40]}>

@@ -1,5 +1,4 @@
 import { Character } from '../../../../characters/Character.jsx';
-import { Droplet } from '../../../../props/Droplet.jsx';
 import { Snail } from '../../../../props/Snail.jsx';
 import { Sprout } from '../../../../props/Sprout.jsx';
 import { Cloud } from '../../../../scenery/Cloud.jsx';
@@ -7,26 +6,29 @@ import { CornerLeaves } from '../../../../scenery/CornerLeaves.jsx';
 import { Ripples } from '../../../../scenery/Ripples.jsx';
 import { EmphasisLines } from '../../../../shared/EmphasisLines.jsx';
 import { Glow } from '../../../../shared/Glow.jsx';
+import { MotionLines } from '../../../../shared/MotionLines.jsx';
+import { PolkaDots } from '../../../../shared/PolkaDots.jsx';
 import { COLORS } from '../../../../shared/propColors.js';
 import { Scatter } from '../../../../shared/Scatter.jsx';
 import { ShadedPath } from '../../../../shared/ShadedPath.jsx';
 import { StrokedPath } from '../../../../shared/StrokedPath.jsx';
+import { ThoughtBubble } from '../../../../shared/ThoughtBubble.jsx';
 import { Transform } from '../../../../shared/Transform.jsx';
 import { Vignette } from '../../../../shared/Vignette.jsx';
 import { Biscuit, Earthworm, Moss } from '../cast.jsx';
-import { GardenWall, Lawn, RoseBush, GardenSky } from '../Garden.jsx';
+import { GardenSky, GardenWall, Lawn, RoseBush } from '../Garden.jsx';
 import { GARDEN_COLORS, PALETTE } from '../palette.js';
-import { DirtPile } from '../soil.jsx';
+import { DirtPile, Hole } from '../soil.jsx';
 
 const SCENE_COLORS = GARDEN_COLORS.rainy;
 const STAYING_POSE = {
   base: 'sit',
-  headTilt: 3,
-  headTurn: 0.5,
-  leftHand: { x: -32, y: 0, bend: -42, layer: 'back' },
-  rightHand: { x: 32, y: 0, bend: -42, layer: 'back' },
-  leftFoot: { x: -84, y: -10 },
-  rightFoot: { x: 84, y: -10 },
+  headTilt: 7,
+  headTurn: 0.7,
+  leftHand: { x: -62, y: 4, bend: -36, gesture: 'spread' },
+  rightHand: { x: 62, y: 4, bend: -36, gesture: 'spread' },
+  leftFoot: { x: -52, y: -12, rotation: -12, layer: 'front' },
+  rightFoot: { x: 52, y: -12, rotation: 12, layer: 'front' },
 };
 const SHELTERING_POSE = {
   lean: 3,
@@ -53,8 +55,6 @@ function LeafUmbrella() {
       </ShadedPath>
       <EmphasisLines x={560} y={140} scale={0.5} rotation={-14} color={COLORS.ice} />
       <EmphasisLines x={790} y={166} scale={0.5} rotation={24} color={COLORS.ice} />
-      <Droplet x={924} y={370} color={COLORS.sky} />
-      <Droplet x={928} y={500} color={COLORS.sky} scale={0.8} />
     </g>
   );
 }
@@ -73,6 +73,16 @@ function Puddle(transform) {
       <ellipse rx={150} ry={32} fill="#8FC4DE" />
       <Ripples scale={0.8} />
     </Transform>
+  );
+}
+
+function DiggingThought(transform) {
+  return (
+    <ThoughtBubble tail={[-180, -20]} {...transform}>
+      <Hole x={36} y={62} scale={0.5} />
+      <Biscuit x={-14} y={72} scale={0.42} pose="crouch" expression="joy" hasShadow={false} />
+      <PolkaDots points="74,24 94,0 76,-22 100,34" radius={8} color={PALETTE.mud} />
+    </ThoughtBubble>
   );
 }
 
@@ -116,10 +126,13 @@ export function RainPage() {
         y={756}
         scale={1.42}
         pose={STAYING_POSE}
-        expression="determined"
+        expression={{ base: 'determined', brows: 'flat', mouth: 'chew' }}
         gaze={[1, 0.9]}
       />
-      <StrokedPath d="M548 770Q560 790 586 794M732 770Q720 790 694 794" color="#FFFFFF" width={6} />
+      <MotionLines
+        d="M462 690l-12 14l12 14l-12 14l12 14M818 690l12 14l-12 14l12 14l-12 14"
+        width={6}
+      />
       <Glow x={930} y={670} radius={150} color="#F2FFC0" opacity={0.8} />
       <Sprout x={930} y={730} scale={0.75} />
       <DirtPile x={930} y={764} scale={0.6} />
@@ -129,6 +142,7 @@ export function RainPage() {
       <Rain area={[0, 110, 370, 230]} count={14} />
       <Rain area={[0, 350, 90, 450]} count={8} />
       <Rain area={[950, 110, 250, 560]} count={24} />
+      <DiggingThought x={1010} y={465} scale={0.9} />
       <CornerLeaves color="#174A5A" scale={0.55} />
     </>
   );

@@ -10,13 +10,13 @@ import { ClubFlag } from '../props.jsx';
 import { Bracken, Woods } from '../Woods.jsx';
 
 const BENDING_POSE = {
-  lean: 17,
+  lean: 11,
   headTilt: -2,
   headTurn: 0.6,
   bodyTurn: 0.5,
   offset: [0, 8],
-  leftHand: { x: 14, y: -106, bend: -26, layer: 'front' },
-  rightHand: { x: 84, y: -62, bend: -10 },
+  leftHand: { x: -96, y: -78, bend: -14 },
+  rightHand: { x: 152, y: -104, bend: 12, layer: 'back' },
   leftFoot: { x: -46, bend: 8 },
   rightFoot: { x: 44, bend: 8 },
 };
@@ -46,33 +46,33 @@ export function InvitationPage() {
       <Canopy x={-40} y={-70} color={PALETTE.orange} />
       <Canopy x={1260} y={-90} color={PALETTE.red} seed={3} isMirrored />
       <Mabel
-        x={1030}
-        y={830}
-        scale={1.85}
+        x={950}
+        y={815}
+        scale={1.5}
         pose={BENDING_POSE}
         expression="happy"
         gaze={[1, 0.8]}
         trunk={[
-          [50, 70],
-          [96, 96],
-          [146, 82],
+          [56, 58],
+          [116, 54],
+          [150, -2],
         ]}
         isMirrored
       />
 
       <Maple
-        x={490}
-        y={780}
-        scale={0.8}
+        x={480}
+        y={800}
+        scale={0.88}
         pose={OFFERING_POSE}
         gaze={[1, -1]}
-        heldRight={<ClubFlag y={-56} rotation={-1} scale={1.5} isMirrored />}
+        heldRight={<ClubFlag y={-104} scale={1.5} isMirrored />}
       />
       <Hazel x={150} y={745} scale={0.62} pose={PLEADING_POSE} expression="calm" gaze={[1, -1]} />
       <Milo x={305} y={800} scale={0.54} pose={PLEADING_POSE} gaze={[1, -1]} />
-      <Twinkles points="470,240 560,210 390,220" color="#FFFFFF" />
-      <CastShadow x={710} y={780} radius={28} />
-      <LittleAcorn x={710} y={780} />
+      <Twinkles points="340,300 650,200 380,220" color="#FFFFFF" />
+      <CastShadow x={700} y={820} radius={28} />
+      <LittleAcorn x={700} y={820} />
       <Bracken />
     </>
   );

@@ -19,7 +19,7 @@ const WAITING_POSE = {
   lean: -4,
   headTilt: -6,
   headTurn: 0.2,
-  leftHand: { x: -130, y: -110, bend: 14, gesture: 'open' },
+  leftHand: { x: -122, y: -50, bend: -12 },
   rightHand: { x: 146, y: -150, bend: 20 },
 };
 const DANGLING_POSE = {
@@ -32,11 +32,22 @@ const DANGLING_POSE = {
   rightFoot: { x: 62, y: -8, bend: 14, rotation: -30 },
 };
 
-function Rope({ d }) {
+function Rope({ d, width = 15 }) {
   return (
     <g>
-      <StrokedPath d={d} color={COLORS.brown} width={15} />
-      <StrokedPath d={d} color={PALETTE.rope} width={10} strokeDasharray="9 12" />
+      <StrokedPath d={d} color={COLORS.brown} width={width} />
+      <StrokedPath d={d} color={PALETTE.rope} width={(width * 2) / 3} strokeDasharray="9 12" />
+    </g>
+  );
+}
+
+/** A loop around Mabel's waist that continues to her right hand, for her `neck`. */
+function RopeHarness() {
+  return (
+    <g>
+      <Rope d="M-74 54Q0 76 84 50L146-8" width={11} />
+      <Rope d="M84 50l16 28M84 50l28 12" width={11} />
+      <circle cx={84} cy={50} r={9} fill={PALETTE.rope} stroke={COLORS.brown} strokeWidth={3} />
     </g>
   );
 }
@@ -80,7 +91,7 @@ export function RopePage() {
       <Woods colors={{ ...WOODS_COLORS.bright, haze: 0.8 }} horizonY={690}>
         <Glow radius={480} color="#FFF3B8" opacity={0.9} />
       </Woods>
-      <Rope d="M470 770Q560 760 540 680L528 580L716 146" />
+      <Rope d="M528 580L716 146" />
       <Bough />
       <Ladder x={1030} y={190} rungCount={4} rotation={182} isSnapped />
       <Ladder x={1040} y={812} rungCount={4} rotation={-26} isSnapped />
@@ -94,11 +105,13 @@ export function RopePage() {
         y={790}
         scale={1.4}
         pose={WAITING_POSE}
-        expression="asleep"
+        expression={{ base: 'surprised', eyes: 'open' }}
+        gaze={[1, -0.6]}
+        neck={<RopeHarness />}
         trunk={[
-          [-20, 66],
-          [-76, 78],
-          [-116, 40],
+          [-36, 60],
+          [-100, 58],
+          [-138, 4],
         ]}
       />
       <Maple
