@@ -12,8 +12,9 @@ import { OUTFIT_SLOTS, SlotTabs } from './SlotTabs';
 /** The preview and the slot tabs stay in position while the options scroll. */
 export function DressUp({ record: { child } }) {
   const [slot, setSlot] = useState(OUTFIT_SLOTS[0]);
-  const { isCompact } = useLayoutSize();
-  const previewHeight = useWindowDimensions().height * (isCompact ? 0.25 : 0.3);
+  const { isCompact, isTablet } = useLayoutSize();
+  const phoneHeightFraction = isCompact ? 0.25 : 0.3;
+  const previewHeight = useWindowDimensions().height * (isTablet ? 0.42 : phoneHeightFraction);
   const paddingBottom = useTabBarInset();
   return (
     <>
