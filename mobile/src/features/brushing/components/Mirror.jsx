@@ -18,7 +18,7 @@ function MirrorHint() {
   return (
     isFirstQuadrant && (
       <Tag
-        label="Parents: allow the mirror in Settings"
+        label="Parents: mirror is in Settings"
         color={colors.textSecondary}
         backgroundColor={colors.card}
         style={styles.hint}
@@ -30,7 +30,7 @@ function MirrorHint() {
 export function AvatarMirror({ child, isHintShown }) {
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const isRunning = useTimerValue((timer) => timer.status === 'running');
-  const size = Math.min(height * 1.08, width * 0.8);
+  const size = Math.min(height * 0.98, width * 0.8);
   return (
     <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
       <CoverIllustration imageKey="scenes/bathroom" description="Your buddy brushes along" />
@@ -56,7 +56,7 @@ export function CameraMirror({ child }) {
 
 const styles = StyleSheet.create({
   avatar: { position: 'absolute', bottom: spacing.xs },
-  hint: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '56%' },
+  hint: { position: 'absolute', top: 0, left: 0 },
   // Extends past the left edge, which moves a centered face clear of the mouth diagram.
   cameraFrame: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '146%' },
   camera: { flex: 1 },

@@ -6,6 +6,7 @@ import { BottomPanel } from '../../../components/shared/BottomPanel';
 import { Button } from '../../../components/shared/Button';
 import { CoverIllustration } from '../../../components/shared/Illustration';
 import { ScreenSurface } from '../../../components/shared/Screen';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { ignoreStorageError } from '../../../store/runWrite';
 import { updateSettings } from '../../../store/slices/settingsSlice';
 import { colors } from '../../../theme';
@@ -13,6 +14,7 @@ import { PrivacySummary } from '../components/PrivacySummary';
 
 export function WelcomeScreen({ navigation }) {
   const dispatch = useDispatch();
+  const { isCompact } = useLayoutSize();
 
   function leaveWelcome(routesAbovePicker) {
     // If this write fails, the only effect is that Welcome appears again.
@@ -29,6 +31,7 @@ export function WelcomeScreen({ navigation }) {
         <View style={styles.picture}>
           <CoverIllustration
             imageKey="scenes/welcome"
+            style={isCompact ? styles.tallImage : StyleSheet.absoluteFill}
             description="Woodland friends wave their toothbrushes."
           />
         </View>
@@ -59,4 +62,6 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   picture: { flexGrow: 1, minHeight: 230 },
+  // Extends above the screen, so that a short screen crops the sky and not the friends.
+  tallImage: { position: 'absolute', bottom: 0, height: '135%' },
 });
