@@ -19,11 +19,11 @@ pages:
       - text: But the wind was absolutely perfect.
         minDurationSec: 90
         effect: wind
-      - text: Juniper did a little flying.
+      - text: So Juniper did just a little flying.
         effect: whoosh
       - text: It was wonderful for about six seconds.
         minDurationSec: 75
-      - text: The windmill ripped a big hole in the middle.
+      - text: The windmill put a hole right through the middle.
         effect: bump
   - picture: Juniper the fox holds up the torn kite and grins nervously through the big hole in its middle. Willow the cat stares in shock.
     sentences:
@@ -38,7 +38,7 @@ pages:
         minDurationSec: 105
   - picture: Willow the cat walks away through the tulips in tears, carrying her torn kite. Far behind her, Juniper the fox stands alone by the windmill.
     sentences:
-      - text: Willow just took her kite and walked away.
+      - text: Her friend took the kite and left without a word.
       - text: Her tail dragged behind her through the flowers.
         minDurationSec: 90
       - text: She did not even take her sandwich.
@@ -63,7 +63,7 @@ pages:
         speaker: cat
   - picture: Juniper the fox snips squares from her checked blanket while Willow the cat sews them over the hole in the yellow kite.
     sentences:
-      - text: Juniper cut up her own blanket to patch the hole.
+      - text: Juniper cut up her own blanket to make a patch.
       - text: “Are you sure? You love that blanket.”
         speaker: cat
         minDurationSec: 75

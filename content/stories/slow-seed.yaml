@@ -7,7 +7,7 @@ theme: garden
 pages:
   - picture: In a sunny garden with a brick wall, Biscuit the dog points firmly at a big striped seed in a little hole. A watering can stands beside him.
     sentences:
-      - text: One morning, Biscuit planted a seed in the garden.
+      - text: A dog named Biscuit planted a seed in the garden.
       - text: He picked a sunny spot next to the wall.
         minDurationSec: 120
       - text: “Sit. Stay. Now be a flower!”
@@ -44,7 +44,7 @@ pages:
         minDurationSec: 120
   - picture: Biscuit the dog sits on his paws in the rain, looking determined, beside a tiny green sprout. Moss the turtle holds a big leaf over him, and a snail creeps by.
     sentences:
-      - text: So Biscuit stayed, through sun and wind and rain.
+      - text: So the little dog stayed, in sun and wind and rain.
         effect: wind
       - text: His paws wanted to dig. He sat on them.
       - text: He even stayed when a squirrel went by.
@@ -70,7 +70,7 @@ pages:
         speaker: dog
   - picture: Under a full moon, a huge white moonflower glows wide open on the garden wall. Biscuit the dog pats one of its leaves, beaming, and Moss the turtle looks on in wonder.
     sentences:
-      - text: When the moon came out, the moonflower opened wide.
+      - text: Under the full moon, the moonflower finally opened.
         effect: twinkle
       - text: It was even bigger than his dinner bowl.
         minDurationSec: 90

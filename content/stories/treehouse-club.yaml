@@ -16,7 +16,7 @@ pages:
         minDurationSec: 90
   - picture: Big Mabel the elephant stands at the foot of a thin ladder with a plate of cookies, looking up hopefully. Maple the squirrel peers down from the porch, beside a tiny door.
     sentences:
-      - text: Then along came Mabel, who was an elephant.
+      - text: Then along came an elephant named Mabel.
       - text: She had brought cookies, just in case.
         minDurationSec: 75
       - text: “Am I everyone?”
@@ -41,7 +41,7 @@ pages:
       - text: “That’s all right. I hear that a lot.”
         speaker: elephant
         minDurationSec: 90
-      - text: Mabel walked away.
+      - text: Mabel turned and went away.
       - text: She left them the cookies anyway.
         minDurationSec: 120
   - picture: Mabel the elephant sits all alone on the low end of a log seesaw, beside a flag made from a stick and a leaf. One leaf sits on the high end.
@@ -58,12 +58,12 @@ pages:
       - text: “Are we the Almost Everyone Club now?”
         speaker: hedgehog
         minDurationSec: 90
-      - text: Maple looked down for a long, long time.
+      - text: Maple stared down for a long, long time.
       - text: “She’s not too big. Our club is too small!”
         speaker: squirrel
   - picture: On the ground, Maple the squirrel, Milo the mouse and Hazel the hedgehog look up hopefully and offer their flag. Mabel the elephant bends toward them, beginning to smile.
     sentences:
-      - text: So they climbed down and asked to join Mabel.
+      - text: So they climbed down and asked to join her club.
       - text: She looked them over from top to bottom.
         minDurationSec: 75
       - text: There was not very far to look.
