@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from brushwood_audio import settings
 from brushwood_audio.clips.clip import Clip, build_clips, index_clips
+from brushwood_audio.errors import raise_violations
 from brushwood_audio.narration.speakers import NARRATOR, SPEAKERS
 from brushwood_audio.pipeline.assets import remove_stale_assets
 from brushwood_audio.pipeline.catalogs import update_mapping_catalog
@@ -61,7 +62,9 @@ def build_prompts(request: BuildRequest) -> list[str]:
 def load_quadrant_cues() -> list[Clip]:
     """Return the cues in brushing order."""
     clips = index_clips(_load_prompt_file(settings.CONTENT_DIRECTORY / "prompts" / CUES_FILE_NAME))
-    return [clips[f"{KEY_PREFIX}quadrant-{quadrant}"] for quadrant in QUADRANTS]
+    keys = [f"{KEY_PREFIX}quadrant-{quadrant}" for quadrant in QUADRANTS]
+    raise_violations([f"{CUES_FILE_NAME}: {key} is missing" for key in keys if key not in clips])
+    return [clips[key] for key in keys]
 
 
 def load_prompts() -> dict[str, Clip]:

@@ -15,9 +15,11 @@ SYLLABLES_PATTERN = re.compile(r"\((\s*\(\([a-z ]+\) [012]\))+\s*\)")
 def validate_syllables(syllables: str) -> str:
     if not SYLLABLES_PATTERN.fullmatch(syllables):
         raise ValueError('expected syllables such as "(((eh v) 1) ((r iy) 0))"')
-    unknown_phones = set(re.findall("[a-z]+", syllables)) - VOWELS - CONSONANTS
-    if unknown_phones:
+    phones = set(re.findall("[a-z]+", syllables))
+    if unknown_phones := phones - VOWELS - CONSONANTS:
         raise ValueError(f"unknown phones: {', '.join(sorted(unknown_phones))}")
+    if not phones & VOWELS:
+        raise ValueError("expected at least one vowel")
     return syllables
 
 
