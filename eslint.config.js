@@ -84,7 +84,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: [...TEST_FILES, 'mobile/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: [...TEST_FILES, 'mobile/test/**', '**/*.benchmark.js'],
+    languageOptions: { globals: globals.jest },
+  },
   {
     files: ['mobile/src/**', 'mobile/index.js'],
     ignores: TEST_FILES,

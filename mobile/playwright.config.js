@@ -44,6 +44,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmarks', testDir: 'benchmarks' },
     ...SCREEN_SIZES.map(({ width, height, safeAreaInsets }) => ({
       name: `${width}x${height}`,
       testDir: 'e2e/screenshots',
