@@ -135,6 +135,11 @@ describe('an Apple yearly plan', () => {
     );
   });
 
+  test('keeps a grace period whose notification the server missed', () => {
+    const verdict = createVerdict(APPLE_YEARLY, 'expired', 365);
+    expect(getExpiryDay(...confirmedPurchase, gracePeriod, verdict)).toBe(381);
+  });
+
   test('stays refused when the transaction is signed again', () => {
     const refusal = createVerdict(APPLE_YEARLY, 'revoked');
     const listing = createListing({ ...APPLE_YEARLY, token: 'second-signature' });

@@ -69,5 +69,8 @@ export function isDefiniteVerdict(verdict) {
 }
 
 export function mergeVerdict(cachedPurchase, { status, expiresAt }) {
-  return { ...cachedPurchase, status: STATUSES_BY_VERDICT[status], expiresAt };
+  // The server learns of Apple's grace period only from a notification, which it can miss.
+  const accessExpiresAt =
+    status === 'expired' ? Math.max(expiresAt, cachedPurchase.storeExpiresAt) : expiresAt;
+  return { ...cachedPurchase, status: STATUSES_BY_VERDICT[status], expiresAt: accessExpiresAt };
 }

@@ -119,7 +119,7 @@ test('a session that ends during verification keeps its free-session count', asy
   const entitlementPromise = billing.getEntitlement();
   await flushPromises();
   await store.dispatch(finishSession(buildSnapshot(buildRecord())));
-  sendVerdict({ status: 'expired', kind: 'yearly', expiresAt: 1000 });
+  sendVerdict({ status: 'expired', kind: 'yearly', expiresAt: 3000 });
 
-  expect(await entitlementPromise).toMatchObject({ expiresAt: 1000, freeSessionsUsed: 1 });
+  expect(await entitlementPromise).toMatchObject({ expiresAt: 3000, freeSessionsUsed: 1 });
 });
