@@ -56,11 +56,14 @@ export function createBilling(storeAdapter, apiUrl) {
     if (!offer) {
       return { outcome: 'unavailable' };
     }
-    let result = await storeAdapter
+    const result = await storeAdapter
       .purchase(productId, offer.offerToken ?? null)
       .catch(() => UNAVAILABLE_RESULT);
     if (result.code === 'alreadyOwned') {
-      result = await listPurchases(result.code);
+      // The cached verdict can be outdated, so this outcome waits for the server.
+      const ownedResult = await listPurchases(result.code);
+      await processPurchases(ownedResult);
+      return { outcome: getPurchaseOutcome(ownedResult, isUnlocked()) };
     }
     await sync.savePurchases(result.purchases);
     // Not awaited: the store's confirmation unlocks, however long the server takes.

@@ -59,6 +59,21 @@ test('buying an already owned product restores it', async () => {
   expect(await billing.purchase('brushwood.lifetime')).toEqual({ outcome: 'success' });
 });
 
+test('buying a plan that recovered from an account hold is not reported as refused', async () => {
+  const { billing, server, storeAdapter } = await loadBilling({
+    purchases: [buildStorePurchase('yearly')],
+  });
+  server.verdictsByToken['yearly-1'] = { status: 'expired', kind: 'yearly', expiresAt: 1000 };
+  await billing.getEntitlement();
+  server.verdictsByToken['yearly-1'] = {
+    status: 'active',
+    kind: 'yearly',
+    expiresAt: Date.parse('2028-03-10T08:00Z'),
+  };
+  storeAdapter.purchase.mockResolvedValue({ code: 'alreadyOwned', purchases: [] });
+  expect(await billing.purchase('brushwood.yearly')).toEqual({ outcome: 'success' });
+});
+
 test('an approval that arrives as a store update unlocks', async () => {
   const { storeAdapter, readEntitlement } = await loadBilling();
   storeAdapter.emitPurchase(LIFETIME);
