@@ -1,6 +1,6 @@
 import { getHours } from 'date-fns/getHours';
 
-import { countDaysBetween, getLocalDate } from './dates';
+import { countDaysBetween, getLocalDate, isNextDate } from './dates';
 import { clampNumber } from './numbers';
 
 export const METER_MAX = 100;
@@ -11,6 +11,8 @@ const MOOD_LOSS_PER_SKIPPED_DATE = 10;
 const ENERGY_LOSS_PER_DATE = 20;
 const BEDTIME_START_HOUR = 18;
 const BEDTIME_END_HOUR = 5;
+// Time zones span 26 hours, so travel moves the local date back by at most 2 days.
+const MAX_TIME_ZONE_SHIFT_DAYS = 2;
 
 export function changeMeter(value, change) {
   return clampNumber(value + change, 0, METER_MAX);
@@ -63,6 +65,17 @@ export function decayCompanion(companion, { sessions, today, nowMs, isBrushingBl
     mood: changeMeter(companion.mood, -MOOD_LOSS_PER_SKIPPED_DATE * skippedDateCount),
     energy: changeMeter(companion.energy, -ENERGY_LOSS_PER_DATE * dateCount),
   };
+}
+
+/**
+ * Sessions on two consecutive dates, both long before `nextDecayDate`, show that it came from a
+ * clock set in the future. Decay then resumes from `sessionDate`.
+ */
+export function repairDecayDate(companion, sessionDate, previousSessionDate) {
+  const isFutureDate =
+    isNextDate(previousSessionDate, sessionDate) &&
+    countDaysBetween(sessionDate, companion.nextDecayDate) > MAX_TIME_ZONE_SHIFT_DAYS;
+  return isFutureDate ? { ...companion, nextDecayDate: sessionDate } : companion;
 }
 
 /** Bedtime lasts from a completed session that started at 18:00 or later until 05:00. */

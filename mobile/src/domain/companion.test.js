@@ -39,6 +39,18 @@ test('the dates on which the app opens do not change the decay', () => {
   );
 });
 
+test.each([
+  ['a clock set to 2031', '2031-01-01', '2027-03-11'],
+  ['travel west', '2027-03-12', '2027-03-12'],
+])(
+  'after %s and sessions on 10 and 11 March, decay moves from %s to %s',
+  (_, openDate, expectedDate) => {
+    const record = buildRecord({ companion: decayUntil(NEW_COMPANION, openDate) });
+    const sessions = [{ startedAt: '2027-03-10T08:00' }, { startedAt: '2027-03-11T08:00' }];
+    expect(addSessions(record, sessions).companion.nextDecayDate).toBe(expectedDate);
+  },
+);
+
 test('a session raises mood to at most 100', () => {
   expect(addSessions(buildRecord({ companion: { mood: 90 } }), [{}]).companion.mood).toBe(100);
 });

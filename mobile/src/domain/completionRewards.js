@@ -1,5 +1,5 @@
 import { findNewBadges } from './badges';
-import { raiseMoodForSession } from './companion';
+import { raiseMoodForSession, repairDecayDate } from './companion';
 import { getLevel, XP_PER_SESSION } from './levels';
 import { addSticker, drawSticker } from './stickers';
 import { updateStreak } from './streak';
@@ -19,13 +19,9 @@ function advanceTotals(totals, session) {
   };
 }
 
-function advanceCompanion({ child, companion }, nextBrushDate, nowMs) {
-  // lastBrushDate moves back only to repair a future date, which nextDecayDate also holds.
-  const isFutureDateRepair = child.lastBrushDate !== null && nextBrushDate < child.lastBrushDate;
-  return {
-    ...raiseMoodForSession(companion, nowMs),
-    nextDecayDate: isFutureDateRepair ? nextBrushDate : companion.nextDecayDate,
-  };
+function advanceCompanion({ companion, totals }, session, nowMs) {
+  const repairedCompanion = repairDecayDate(companion, session.localDate, totals.lastCompletedDate);
+  return raiseMoodForSession(repairedCompanion, nowMs);
 }
 
 /** Grants what only a completed session earns: XP, streak, mood, a sticker, unlocks and badges. */
@@ -36,7 +32,7 @@ export function grantCompletionRewards(record, session, { nowMs, getFraction }) 
     ...record,
     child,
     totals: advanceTotals(record.totals, session),
-    companion: advanceCompanion(record, child.lastBrushDate, nowMs),
+    companion: advanceCompanion(record, session, nowMs),
     stickers: addSticker(record.stickers, sticker.id, nowMs),
     unlocks: [...record.unlocks, ...findNewUnlocks(record.unlocks, child.level, nowMs)],
   };

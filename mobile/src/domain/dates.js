@@ -27,3 +27,8 @@ export function shiftDate(localDate, dayCount) {
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
+
+/** The result is false when `earlierDate` is null. */
+export function isNextDate(earlierDate, laterDate) {
+  return earlierDate !== null && countDaysBetween(earlierDate, laterDate) === 1;
+}

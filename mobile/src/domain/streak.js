@@ -1,8 +1,4 @@
-import { countDaysBetween } from './dates';
-
-function isNextDate(earlierDate, laterDate) {
-  return earlierDate !== null && countDaysBetween(earlierDate, laterDate) === 1;
-}
+import { countDaysBetween, isNextDate } from './dates';
 
 /**
  * Returns the streak after a completed session on `sessionDate`. `previousSessionDate` is the
