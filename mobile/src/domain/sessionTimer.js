@@ -1,3 +1,5 @@
+import { clampNumber } from './numbers';
+
 const AUDIO_START_TIMEOUT_MS = 2000;
 // A player reports "not playing" briefly when it loops, and a track can end just before the timer.
 const AUDIO_SILENCE_TIMEOUT_MS = 600;
@@ -60,7 +62,9 @@ function applyPlayingAudio(timer, time, positionMs) {
     return requestAudio(timer, time);
   }
   const isAligning = timer.audioState === 'loading' && positionMs !== null;
-  const elapsedMs = isAligning ? Math.max(positionMs, timer.elapsedMs) : timer.elapsedMs;
+  const elapsedMs = isAligning
+    ? clampNumber(positionMs, timer.elapsedMs, timer.plannedMs)
+    : timer.elapsedMs;
   return { ...timer, audioState: 'playing', elapsedMs, lastAudibleMs: elapsedMs };
 }
 

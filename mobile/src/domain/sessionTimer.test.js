@@ -31,6 +31,11 @@ test('time starts at the position of the audio', () => {
   expect(applyEvents(LOADING, createEvent('tick', 900, { audio })).elapsedMs).toBe(120);
 });
 
+test('an audio position beyond the planned time is clamped to it', () => {
+  const audio = { isPlaying: true, positionMs: 64_000 };
+  expect(applyEvents(LOADING, createEvent('tick', 900, { audio })).elapsedMs).toBe(60_000);
+});
+
 test('time starts after 2 s without audio', () => {
   const timer = applyEvents(
     LOADING,
