@@ -1,10 +1,11 @@
+import { starGoalFieldsSchema } from '../../domain/starGoal';
 import { updateChildRecord } from './childRecords';
 
-/** `goalFields` matches starGoalFieldsSchema. Changing a goal keeps the stars in its jar. */
+/** Changing a goal keeps the stars in its jar. */
 export function saveStarGoal(childId, goalFields) {
   return updateChildRecord(childId, (record) => ({
     ...record,
-    starGoal: { starsBySlot: {}, ...record.starGoal, ...goalFields },
+    starGoal: { starsBySlot: {}, ...record.starGoal, ...starGoalFieldsSchema.parse(goalFields) },
   }));
 }
 
