@@ -1,4 +1,4 @@
-import { KINDS_BY_PRODUCT_ID } from '../src/domain/products';
+import { YEARLY_PRODUCT_ID } from '../src/domain/products';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const PRODUCTS = [
@@ -58,7 +58,7 @@ export function createFakeBilling(overrides) {
 
     /** Completes a payment, as the approval of a pending purchase does. */
     grantProduct(productId) {
-      const kind = KINDS_BY_PRODUCT_ID[productId];
+      const kind = productId === YEARLY_PRODUCT_ID ? 'yearly' : 'lifetime';
       billing.entitlement = { kind, expiresAt: kind === 'yearly' ? Date.now() + YEAR_MS : null };
       return billing.getEntitlement();
     },

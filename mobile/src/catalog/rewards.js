@@ -9,4 +9,3 @@ export { BADGES, STICKERS, STICKER_SETS, TREATS };
 export const getBadge = createLookup('badge', BADGES);
 export const getSticker = createLookup('sticker', STICKERS);
 export const getStickerSet = createLookup('sticker set', STICKER_SETS);
-export const getTreat = createLookup('treat', TREATS);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CATEGORIES } from '../catalog/categories';
+import { createIdSchema } from '../catalog/createIdSchema';
 import { AVATARS } from '../catalog/unlockables';
 import { DURATIONS_SEC } from './duration';
 import { createTextLineSchema } from './text';
@@ -9,8 +10,8 @@ import { createTextLineSchema } from './text';
 export const childProfileSchema = z.strictObject({
   name: createTextLineSchema({ maxLength: 20, blankMessage: 'Enter a name or nickname.' }),
   birthYear: z.number({ message: 'Choose a birth year.' }).int(),
-  avatarId: z.enum(AVATARS.map(({ id }) => id)),
-  topicIds: z.array(z.enum(CATEGORIES.map(({ id }) => id))).min(1, 'Choose at least one topic.'),
+  avatarId: createIdSchema(AVATARS),
+  topicIds: z.array(createIdSchema(CATEGORIES)).min(1, 'Choose at least one topic.'),
   durationOverrideSec: z
     .union(DURATIONS_SEC.map((durationSec) => z.literal(durationSec)))
     .nullable(),

@@ -1,11 +1,11 @@
-const padDigits = (value) => String(value).padStart(2, '0');
+import { formatTwoDigits } from './numbers';
 
 /** Returns "19:30" or "7:30 PM". */
 export function formatClockTime({ hour, minute }, is24Hour) {
   if (is24Hour) {
-    return `${padDigits(hour)}:${padDigits(minute)}`;
+    return `${formatTwoDigits(hour)}:${formatTwoDigits(minute)}`;
   }
-  return `${hour % 12 || 12}:${padDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}:${formatTwoDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export function getClockTime(timestampMs) {

@@ -4,6 +4,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { getHours } from 'date-fns/getHours';
 import { parseISO } from 'date-fns/parseISO';
 
+export const SESSION_SLOTS = ['morning', 'evening'];
+
 const EVENING_START_HOUR = 14;
 
 /** Returns 'yyyy-MM-dd' in the device's time zone. Such dates sort correctly as strings. */

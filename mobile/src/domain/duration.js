@@ -1,5 +1,5 @@
 import { getAge } from './age';
-import { clampNumber } from './numbers';
+import { clampNumber, formatTwoDigits } from './numbers';
 
 /** The session lengths, which are also the Auto durations of levels 1 to 5. */
 export const DURATIONS_SEC = [60, 75, 90, 105, 120];
@@ -21,5 +21,5 @@ export function getPlannedSec(child, nowMs) {
 
 /** Formats whole seconds as `m:ss`. */
 export function formatDuration(totalSec) {
-  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
+  return `${Math.floor(totalSec / 60)}:${formatTwoDigits(totalSec % 60)}`;
 }

@@ -1,4 +1,4 @@
-import { KINDS_BY_PRODUCT_ID, LIFETIME_PRODUCT_ID } from './products';
+import { LIFETIME_PRODUCT_ID, PRODUCT_IDS } from './products';
 import { isDefiniteVerdict, mergeStorePurchase, mergeVerdict } from './purchases';
 
 function resolveAccess(purchases) {
@@ -16,7 +16,7 @@ function resolveAccess(purchases) {
 }
 
 function isSettled({ productId, state }) {
-  return productId in KINDS_BY_PRODUCT_ID && (state === 'purchased' || state === 'revoked');
+  return PRODUCT_IDS.includes(productId) && (state === 'purchased' || state === 'revoked');
 }
 
 /**

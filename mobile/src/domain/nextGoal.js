@@ -1,10 +1,10 @@
 import { STICKER_SETS, STICKERS } from '../catalog/rewards';
 import { getBadgeProgress, listUnearnedBadges } from './badges';
+import { SESSION_SLOTS } from './dates';
 import { describeBadgeRule } from './rewardText';
 import { countGoalStars, isGoalReached } from './starGoal';
 import { getEdgeId, getSetCoverKey, getSetProgress } from './stickerAlbum';
 
-const SESSIONS_PER_DAY = 2;
 const MAX_SESSIONS_TO_BADGE = 20;
 
 function findStarGoal({ starGoal }) {
@@ -20,7 +20,7 @@ function findStarGoal({ starGoal }) {
 }
 
 function countRemainingSessions({ badge, value, target }) {
-  return (target - value) * (badge.rule.type === 'streak' ? SESSIONS_PER_DAY : 1);
+  return (target - value) * (badge.rule.type === 'streak' ? SESSION_SLOTS.length : 1);
 }
 
 function findBadgeGoal(record, today) {

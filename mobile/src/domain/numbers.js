@@ -10,3 +10,7 @@ export function sumNumbers(values) {
 export function createRange(first, last) {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
+
+export function formatTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}

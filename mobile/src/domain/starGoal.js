@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { createIdSchema } from '../catalog/createIdSchema';
 import { TREATS } from '../catalog/rewards';
+import { SESSION_SLOTS } from './dates';
 import { sumNumbers } from './numbers';
 import { STARS_PER_SESSION } from './stars';
 import { createTextLineSchema } from './text';
 
-const SLOTS_PER_DAY = 2;
-
 /** The fields that a parent edits. The form and stored records share these rules. */
 export const starGoalFieldsSchema = z.strictObject({
-  treatId: z.enum(TREATS.map(({ id }) => id)),
+  treatId: createIdSchema(TREATS),
   title: createTextLineSchema({ maxLength: 30, blankMessage: 'Enter the treat.' }),
   targetStars: z.number().int().positive(),
 });
@@ -23,7 +23,7 @@ export function formatGoalProgress(goal) {
 }
 
 export function countDaysToFill(targetStars) {
-  return Math.ceil(targetStars / (STARS_PER_SESSION * SLOTS_PER_DAY));
+  return Math.ceil(targetStars / (STARS_PER_SESSION * SESSION_SLOTS.length));
 }
 
 export function isGoalReached(goal) {

@@ -1,4 +1,4 @@
-import { findRegularOffer, KINDS_BY_PRODUCT_ID, YEARLY_PRODUCT_ID } from '../../domain/products';
+import { findRegularOffer, PRODUCT_IDS, YEARLY_PRODUCT_ID } from '../../domain/products';
 import { getPurchaseOutcome, getRestoreOutcome } from '../../domain/purchaseOutcome';
 import { hasUnlimitedAccess } from '../../domain/trial';
 import { createApiClient } from '../api/createApiClient';
@@ -16,7 +16,7 @@ export function createBilling(storeAdapter, apiUrl) {
   const api = createApiClient(apiUrl);
   const connectivity = createConnectivity();
   let cache;
-  let sync;
+  let entitlementSync;
 
   const isUnlocked = () => hasUnlimitedAccess(cache.read(), systemClock.getNowMs());
 
@@ -33,19 +33,19 @@ export function createBilling(storeAdapter, apiUrl) {
   }
 
   function listPurchases(code) {
-    return storeAdapter.getPurchases(Object.keys(KINDS_BY_PRODUCT_ID)).then(
+    return storeAdapter.getPurchases(PRODUCT_IDS).then(
       (purchases) => ({ code, purchases }),
       () => UNAVAILABLE_RESULT,
     );
   }
 
   async function processPurchases({ purchases }) {
-    await sync.savePurchases(purchases);
-    await sync.verifyPurchases(purchases);
+    await entitlementSync.savePurchases(purchases);
+    await entitlementSync.verifyPurchases(purchases);
   }
 
   async function getProducts() {
-    const products = await Promise.all(Object.keys(KINDS_BY_PRODUCT_ID).map(loadOffer));
+    const products = await Promise.all(PRODUCT_IDS.map(loadOffer));
     return products.some(Boolean)
       ? { outcome: 'success', products: products.filter(Boolean) }
       : { outcome: 'unavailable' };
@@ -65,9 +65,9 @@ export function createBilling(storeAdapter, apiUrl) {
       await processPurchases(ownedResult);
       return { outcome: getPurchaseOutcome(ownedResult, isUnlocked()) };
     }
-    await sync.savePurchases(result.purchases);
+    await entitlementSync.savePurchases(result.purchases);
     // Not awaited: the store's confirmation unlocks, however long the server takes.
-    sync.verifyPurchases(result.purchases);
+    entitlementSync.verifyPurchases(result.purchases);
     return { outcome: getPurchaseOutcome(result, isUnlocked()) };
   }
 
@@ -84,7 +84,7 @@ export function createBilling(storeAdapter, apiUrl) {
 
   function connect(entitlementCache, onError) {
     cache = entitlementCache;
-    sync = createEntitlementSync({ storeAdapter, api, connectivity, cache });
+    entitlementSync = createEntitlementSync({ storeAdapter, api, connectivity, cache });
     const unsubscribeFunctions = [
       storeAdapter.addPurchasesListener((event) => processPurchases(event).catch(onError)),
       connectivity.addReconnectListener(() => getEntitlement().catch(onError)),
