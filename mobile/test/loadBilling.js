@@ -28,7 +28,3 @@ export async function loadBilling({ purchases, apiUrl = API_URL } = {}) {
     readEntitlement: () => services.storage.readJson(ENTITLEMENT_KEY),
   };
 }
-
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}

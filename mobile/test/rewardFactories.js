@@ -28,7 +28,7 @@ export function buildParkGoal(starCount) {
 }
 
 /** Records one session (see buildSnapshot for `options`) and returns `{ outcome, record }`. */
-export function playSession(previousRecord, options = {}) {
+export function simulateSession(previousRecord, options = {}) {
   const record = addSessions(previousRecord, [options]);
   return { outcome: getSessionOutcome(previousRecord, record), record };
 }

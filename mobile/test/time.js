@@ -14,3 +14,7 @@ export function parseLocalTime(dateTime) {
 export function setLocalTime(dateTime) {
   jest.setSystemTime(parseLocalTime(dateTime));
 }
+
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}

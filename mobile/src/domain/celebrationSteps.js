@@ -11,7 +11,7 @@ const MAX_SPOKEN_COUNT = 6;
 const UNLOCK_KIND_ORDER = ['cosmetic', 'avatar', 'background'];
 
 /** The timing of a step that opens with `effectId` and speaks after its first notes. */
-function createFanfare(effectId) {
+function createEffectTiming(effectId) {
   return {
     effectCues: [{ effectId, startMs: 0, hasHaptic: true }],
     speechStartMs: 500,
@@ -87,7 +87,7 @@ function listStickerSteps(outcome, record) {
   const set = getStickerSet(sticker.setId);
   return [
     stickerStep,
-    { type: 'set', set, promptIds: ['reward-set-complete'], ...createFanfare('cheer') },
+    { type: 'set', set, promptIds: ['reward-set-complete'], ...createEffectTiming('cheer') },
   ];
 }
 
@@ -96,7 +96,7 @@ function listBadgeSteps({ badgeIds }) {
     type: 'badge',
     badge: getBadge(badgeId),
     promptIds: ['reward-badge', `badge-${badgeId}`],
-    ...createFanfare('badge'),
+    ...createEffectTiming('badge'),
   }));
 }
 
@@ -113,7 +113,7 @@ function listLevelSteps({ newLevel, session }, { child }) {
       level: newLevel,
       newPlannedSec,
       promptIds: [`reward-level-${newLevel}`, ...timePromptIds],
-      ...createFanfare('level-up'),
+      ...createEffectTiming('level-up'),
     },
   ];
 }

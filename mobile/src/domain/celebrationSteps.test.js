@@ -2,7 +2,7 @@ import {
   buildBrushedRecord,
   buildOwnedStickers,
   buildParkGoal,
-  playSession,
+  simulateSession,
 } from '../../test/rewardFactories';
 import PROMPT_DURATIONS from '../catalog/generated/promptDurations.json';
 import { BADGES, STICKERS } from '../catalog/rewards';
@@ -11,7 +11,7 @@ import { createRange, sumNumbers } from './numbers';
 import { listSetStickers } from './stickerAlbum';
 
 function listSessionSteps(sessionNumber, { actualSec, ...overrides } = {}) {
-  const { outcome, record } = playSession(buildBrushedRecord(sessionNumber - 1, overrides), {
+  const { outcome, record } = simulateSession(buildBrushedRecord(sessionNumber - 1, overrides), {
     actualSec,
   });
   return listCelebrationSteps(outcome, record);
@@ -19,7 +19,7 @@ function listSessionSteps(sessionNumber, { actualSec, ...overrides } = {}) {
 
 /** Returns the steps of a second session, whose outcome and record take the given fields. */
 function listOutcomeSteps(outcomeFields, recordFields) {
-  const { outcome, record } = playSession(buildBrushedRecord(1));
+  const { outcome, record } = simulateSession(buildBrushedRecord(1));
   return listCelebrationSteps({ ...outcome, ...outcomeFields }, { ...record, ...recordFields });
 }
 

@@ -7,7 +7,7 @@ import { shiftDate } from './dates';
 
 const NEW_COMPANION = buildRecord().companion;
 
-function decayUntil(companion, today, isBrushingBlocked = false) {
+function applyDecayUntil(companion, today, isBrushingBlocked = false) {
   return decayCompanion(companion, { sessions: [], today, nowMs: 0, isBrushingBlocked });
 }
 
@@ -17,23 +17,23 @@ test.each([
   ['2027-03-12', { mood: 60, energy: 10 }],
   ['2027-06-01', { mood: 0, energy: 0 }],
 ])('created on 10 March and never brushed, on %s it has %j', (today, expectedMeters) => {
-  expect(decayUntil(NEW_COMPANION, today)).toMatchObject(expectedMeters);
+  expect(applyDecayUntil(NEW_COMPANION, today)).toMatchObject(expectedMeters);
 });
 
 test('dates that passed behind the paywall never decay', () => {
-  const blockedCompanion = decayUntil(NEW_COMPANION, '2027-03-20', true);
-  expect(decayUntil(blockedCompanion, '2027-03-20')).toMatchObject({ mood: 70, energy: 50 });
+  const blockedCompanion = applyDecayUntil(NEW_COMPANION, '2027-03-20', true);
+  expect(applyDecayUntil(blockedCompanion, '2027-03-20')).toMatchObject({ mood: 70, energy: 50 });
 });
 
 test('the dates on which the app opens do not change the decay', () => {
-  const openDate = fc.nat(5).map((dayCount) => shiftDate('2027-03-10', dayCount));
+  const openDateArbitrary = fc.nat(5).map((dayCount) => shiftDate('2027-03-10', dayCount));
   fc.assert(
-    fc.property(fc.array(openDate), (openDates) => {
+    fc.property(fc.array(openDateArbitrary), (openDates) => {
       const companion = openDates.reduce(
-        (current, date) => decayUntil(current, date),
+        (current, date) => applyDecayUntil(current, date),
         NEW_COMPANION,
       );
-      expect(decayUntil(companion, '2027-03-15').mood).toBe(30);
+      expect(applyDecayUntil(companion, '2027-03-15').mood).toBe(30);
     }),
     { seed: 1 },
   );
@@ -45,7 +45,7 @@ test.each([
 ])(
   'after %s and sessions on 10 and 11 March, decay moves from %s to %s',
   (_, openDate, expectedDate) => {
-    const record = buildRecord({ companion: decayUntil(NEW_COMPANION, openDate) });
+    const record = buildRecord({ companion: applyDecayUntil(NEW_COMPANION, openDate) });
     const sessions = [{ startedAt: '2027-03-10T08:00' }, { startedAt: '2027-03-11T08:00' }];
     expect(addSessions(record, sessions).companion.nextDecayDate).toBe(expectedDate);
   },

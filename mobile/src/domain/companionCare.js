@@ -3,9 +3,9 @@ import { changeMeter, METER_MAX } from './companion';
 export const CARE_STAR_COST = 1;
 const CARE_GAIN = 10;
 const METERS_BY_ACTION = { feed: 'energy', play: 'mood' };
-const SLEEPY_BELOW = 25;
-const HAPPY_FROM = 60;
-const OVERJOYED_FROM = 90;
+const SLEEPY_METER_THRESHOLD = 25;
+const MIN_HAPPY_MOOD = 60;
+const MIN_OVERJOYED_MOOD = 90;
 
 /** Returns why `action` ('feed' or 'play') is refused: 'energy-full', 'mood-full', 'no-stars' or null. */
 export function getCareRefusal({ child, companion }, action) {
@@ -36,11 +36,11 @@ export function applyCareAction(record, action, nowMs) {
 }
 
 export function getCompanionEmotion({ mood, energy }) {
-  if (Math.min(mood, energy) < SLEEPY_BELOW) {
+  if (Math.min(mood, energy) < SLEEPY_METER_THRESHOLD) {
     return 'sleepy';
   }
-  if (mood >= OVERJOYED_FROM) {
+  if (mood >= MIN_OVERJOYED_MOOD) {
     return 'overjoyed';
   }
-  return mood >= HAPPY_FROM ? 'happy' : 'calm';
+  return mood >= MIN_HAPPY_MOOD ? 'happy' : 'calm';
 }

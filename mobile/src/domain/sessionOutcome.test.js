@@ -3,12 +3,12 @@ import {
   buildBrushedRecord,
   buildOwnedStickers,
   buildParkGoal,
-  playSession,
+  simulateSession,
 } from '../../test/rewardFactories';
 import { STICKERS } from '../catalog/rewards';
 
 test('a first completed session reports its stars, mood, sticker and badge', () => {
-  expect(playSession(buildRecord()).outcome).toMatchObject({
+  expect(simulateSession(buildRecord()).outcome).toMatchObject({
     starCount: 3,
     goalStarCount: 0,
     moodGain: 15,
@@ -20,7 +20,7 @@ test('a first completed session reports its stars, mood, sticker and badge', () 
 });
 
 test('a partial session reports one star and nothing else', () => {
-  expect(playSession(buildBrushedRecord(4), { actualSec: 40 }).outcome).toMatchObject({
+  expect(simulateSession(buildBrushedRecord(4), { actualSec: 40 }).outcome).toMatchObject({
     starCount: 1,
     moodGain: 0,
     sticker: null,
@@ -32,13 +32,15 @@ test('a partial session reports one star and nothing else', () => {
 
 test('a duplicate reports its new count', () => {
   const record = buildRecord({ stickers: buildOwnedStickers(STICKERS, 2) });
-  expect(playSession(record).outcome.sticker.count).toBe(3);
+  expect(simulateSession(record).outcome.sticker.count).toBe(3);
 });
 
 test('the mood gain stops at a full meter', () => {
-  expect(playSession(buildRecord({ companion: { mood: 95 } })).outcome.moodGain).toBe(5);
+  expect(simulateSession(buildRecord({ companion: { mood: 95 } })).outcome.moodGain).toBe(5);
 });
 
 test('the goal stars stop at the target', () => {
-  expect(playSession(buildRecord({ starGoal: buildParkGoal(29) })).outcome.goalStarCount).toBe(1);
+  expect(simulateSession(buildRecord({ starGoal: buildParkGoal(29) })).outcome.goalStarCount).toBe(
+    1,
+  );
 });

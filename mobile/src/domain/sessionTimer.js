@@ -70,8 +70,8 @@ function applyPlayingAudio(timer, time, positionMs) {
 
 function applySilentAudio(timer, time) {
   if (timer.audioState === 'loading') {
-    const waitedMs = time.monotonicMs - timer.audioRequestTime.monotonicMs;
-    return waitedMs >= AUDIO_START_TIMEOUT_MS ? { ...timer, audioState: 'absent' } : timer;
+    const loadingMs = time.monotonicMs - timer.audioRequestTime.monotonicMs;
+    return loadingMs >= AUDIO_START_TIMEOUT_MS ? { ...timer, audioState: 'absent' } : timer;
   }
   const isInterrupted =
     timer.audioState === 'playing' &&

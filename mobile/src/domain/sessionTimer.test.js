@@ -86,13 +86,13 @@ test('an expired pause cannot be resumed', () => {
 });
 
 test('elapsed time never exceeds the planned time or the time that has passed', () => {
-  const step = fc.record({
+  const stepArbitrary = fc.record({
     type: fc.constantFrom('tick', 'tick', 'tick', 'pause', 'play'),
     gapMs: fc.nat(12_000),
     audio: fc.constantFrom(PLAYING, SILENT),
   });
   fc.assert(
-    fc.property(fc.array(step, { minLength: 60, maxLength: 90 }), (steps) => {
+    fc.property(fc.array(stepArbitrary, { minLength: 60, maxLength: 90 }), (steps) => {
       let timer = LOADING;
       let nowMs = 0;
       for (const { type, gapMs, audio } of steps) {

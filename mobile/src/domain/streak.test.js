@@ -7,7 +7,7 @@ import { getDisplayedStreak, updateStreak } from './streak';
 
 const STREAK = { currentStreak: 4, bestStreak: 4, lastBrushDate: '2027-03-10' };
 
-function brushAt(record, ...startTimes) {
+function addSessionsAt(record, ...startTimes) {
   return addSessions(
     record,
     startTimes.map((startedAt) => ({ startedAt })),
@@ -28,23 +28,23 @@ test.each([
 
 test('the 23-hour date of 28 March 2027 in Berlin continues a streak', () => {
   setTimeZone('Europe/Berlin');
-  const { child } = brushAt(buildRecord(), '2027-03-28T00:30', '2027-03-29T00:10');
+  const { child } = addSessionsAt(buildRecord(), '2027-03-28T00:30', '2027-03-29T00:10');
   expect(child.currentStreak).toBe(2);
 });
 
 test('travel from Tokyo to the previous date in Honolulu keeps the streak', () => {
   setTimeZone('Asia/Tokyo');
-  const record = brushAt(buildRecord(), '2027-01-09T08:00', '2027-01-10T08:00');
+  const record = addSessionsAt(buildRecord(), '2027-01-09T08:00', '2027-01-10T08:00');
   setTimeZone('Pacific/Honolulu');
 
-  expect(brushAt(record, '2027-01-09T20:00').child).toMatchObject({
+  expect(addSessionsAt(record, '2027-01-09T20:00').child).toMatchObject({
     currentStreak: 2,
     lastBrushDate: '2027-01-10',
   });
 });
 
 test('two consecutive dates repair a lastBrushDate in the future', () => {
-  const { child } = brushAt(
+  const { child } = addSessionsAt(
     buildRecord(),
     '2031-01-01T08:00',
     '2027-03-10T08:00',
@@ -54,11 +54,11 @@ test('two consecutive dates repair a lastBrushDate in the future', () => {
 });
 
 test('no session before lastBrushDate lowers the streak', () => {
-  const earlierDate = fc
+  const earlierDateArbitrary = fc
     .integer({ min: -20, max: 0 })
     .map((dayCount) => shiftDate('2027-03-10', dayCount));
   fc.assert(
-    fc.property(earlierDate, earlierDate, (sessionDate, previousSessionDate) => {
+    fc.property(earlierDateArbitrary, earlierDateArbitrary, (sessionDate, previousSessionDate) => {
       expect(
         updateStreak(STREAK, sessionDate, previousSessionDate).currentStreak,
       ).toBeGreaterThanOrEqual(4);

@@ -24,9 +24,12 @@ test('a cue that is due during a clip waits for the next gap', () => {
 });
 
 test.each(DURATIONS_SEC)('no two clips of a %i s session overlap', (plannedSec) => {
-  const contentClip = fc.record({ startMs: fc.nat(plannedSec * 1000), durationMs: fc.nat(11_500) });
+  const contentClipArbitrary = fc.record({
+    startMs: fc.nat(plannedSec * 1000),
+    durationMs: fc.nat(11_500),
+  });
   fc.assert(
-    fc.property(fc.array(contentClip), (contentClips) => {
+    fc.property(fc.array(contentClipArbitrary), (contentClips) => {
       const clips = scheduleVoiceClips(plannedSec * 1000, contentClips);
       clips.slice(1).forEach(({ startMs }, index) => {
         expect(startMs).toBeGreaterThan(clips[index].startMs + clips[index].durationMs);

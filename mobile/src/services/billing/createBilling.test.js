@@ -1,6 +1,7 @@
 import { setConnected } from '../../../test/fakeNetwork';
 import { buildStorePurchase } from '../../../test/fakeStoreAdapter';
-import { flushPromises, loadBilling } from '../../../test/loadBilling';
+import { loadBilling } from '../../../test/loadBilling';
+import { flushPromises } from '../../../test/time';
 
 const LIFETIME = buildStorePurchase('lifetime');
 const PENDING_LIFETIME = buildStorePurchase('lifetime', { state: 'pending' });

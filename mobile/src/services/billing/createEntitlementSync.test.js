@@ -1,8 +1,8 @@
 import { buildRecord, buildSnapshot } from '../../../test/factories';
 import { setConnected } from '../../../test/fakeNetwork';
 import { buildStorePurchase } from '../../../test/fakeStoreAdapter';
-import { flushPromises, loadBilling } from '../../../test/loadBilling';
-import { setLocalTime } from '../../../test/time';
+import { loadBilling } from '../../../test/loadBilling';
+import { flushPromises, setLocalTime } from '../../../test/time';
 import { finishSession } from '../../store/thunks/sessions';
 
 const ACTIVE_VERDICT = { status: 'active', kind: 'lifetime', expiresAt: null };
