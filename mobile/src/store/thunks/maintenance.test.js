@@ -73,3 +73,16 @@ test('midnight during a session does not count its date as skipped', async () =>
 
   expect(services.storage.readJson(CHILD_KEY).companion.mood).toBe(85);
 });
+
+test.each([
+  [4, { mood: 50, energy: 0 }],
+  [5, { mood: 70, energy: 50 }],
+])(
+  'with %i free sessions used, three dates leave the companion at %j',
+  async (freeSessionsUsed, expectedMeters) => {
+    const services = createTestServices({ entitlement: { freeSessionsUsed } });
+    setLocalTime('2027-03-13T08:00');
+    await loadStore(services);
+    expect(services.storage.readJson(CHILD_KEY).companion).toMatchObject(expectedMeters);
+  },
+);

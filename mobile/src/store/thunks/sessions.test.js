@@ -39,6 +39,18 @@ test.each([
   expect(selectFreeSessionsLeft(store.getState())).toBe(expectedCount);
 });
 
+test('siblings share the free sessions', async () => {
+  const records = [buildRecord(), buildRecord({ child: { id: 'theo' } })];
+  const { dispatch, getState } = await loadStore(createTestServices({ records }));
+  await Promise.all(records.map((record) => dispatch(finishSession(buildSnapshot(record)))));
+  expect(selectFreeSessionsLeft(getState())).toBe(3);
+});
+
+test('a failed entitlement write does not fail the session', async () => {
+  services.storage.shouldFailWrite = (key) => key === 'brushwood:v1:entitlement';
+  expect(await store.dispatch(finishSession(COMPLETED))).toMatchObject({ starCount: 3 });
+});
+
 test('a failed write keeps the previous state', async () => {
   services.storage.shouldFailWrite = () => true;
 
