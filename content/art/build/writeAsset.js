@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { rasterizeElement } from './rasterize.js';
 
 const ASSET_DIRECTORY = fileURLToPath(new URL('../../../mobile/assets', import.meta.url));
-const WEBP_OPTIONS = { quality: 84, alphaQuality: 90, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 77, alphaQuality: 90, smartSubsample: true };
 
 /** Writes WebP, except for the `app/` group: native icons and the splash screen must be PNG. */
 export async function writeAsset({ key, element }) {
