@@ -34,6 +34,15 @@ test('Play with 0 stars is answered aloud', async () => {
   expect(fakeAudio.isPlaying('prompts/buddy-no-stars')).toBe(true);
 });
 
+test('Feed works while the companion sleeps', async () => {
+  setLocalTime('2027-03-10T19:35');
+  const { readRecord } = await openBuddy(
+    addSessions(buildRecord(), [{ startedAt: '2027-03-10T19:30' }]),
+  );
+  await pressButton(/^Feed/);
+  expect(readRecord().companion.energy).toBe(60);
+});
+
 test('the companion reacts to a tap', async () => {
   await openBuddy();
   await pressButton('Tickle Juniper');

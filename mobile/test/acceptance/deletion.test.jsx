@@ -24,7 +24,7 @@ async function enterEraseWord(word) {
   await enterText('Type ERASE to confirm', word);
 }
 
-test('acceptance 11: deleting a child removes their profile, records and notifications', async () => {
+test('acceptance check 11: deleting a child removes their profile, records and notifications', async () => {
   const { storage, notifier } = await openSiblingsParentArea();
   expect(await notifier.listScheduledIds()).toEqual(['bedtime:daily', 'theo-bedtime:daily']);
 
@@ -58,4 +58,10 @@ test('a wrong confirmation word erases nothing', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Type the word ERASE first.');
   expect(readRecord().child.stars).toBe(12);
+});
+
+test('the erase screen says that a purchase can be restored', async () => {
+  await openSiblingsParentArea();
+  await enterEraseWord('');
+  expect(screen.getByText('A purchase can be restored')).toBeOnTheScreen();
 });

@@ -64,3 +64,11 @@ test('an answer waits during a pause', async () => {
 
   expect(screen.queryByTestId('joke-answer')).not.toBeOnTheScreen();
 });
+
+test('an interruption between two facts pauses the timer', async () => {
+  await startMode('Fun Facts');
+  await advanceTime(14_000);
+  fakeAudio.findPlayer('effects/music-facts').pause();
+  await advanceTime(1000);
+  expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});

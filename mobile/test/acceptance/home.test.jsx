@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addSessions, buildRecord } from '../factories';
 import { completeSession, openHome } from '../flows';
-import { advanceTime, pressButton, renderApp } from '../renderApp';
+import { advanceTime, changeAppState, pressButton, renderApp } from '../renderApp';
 import { setLocalTime, setTimeZone } from '../time';
 
 async function openHomeAfter(sessionOptions) {
@@ -52,6 +52,13 @@ test('the ticks clear at midnight while Home is open', async () => {
   await advanceTime(3000);
 
   expect(screen.getByLabelText('Evening brush not done yet')).toBeOnTheScreen();
+});
+
+test('the ticks clear on a foreground on the next date', async () => {
+  await openHomeAfter([{ startedAt: '2027-03-10T07:30' }]);
+  setLocalTime('2027-03-11T07:00');
+  await changeAppState('active');
+  expect(screen.getByLabelText('Morning brush not done yet')).toBeOnTheScreen();
 });
 
 test('the companion falls asleep after a bedtime session', async () => {

@@ -49,6 +49,15 @@ test('a parent who passes the gate and allows the camera gets a running session 
   expect(screen.getByRole('timer')).toHaveTextContent('0:58');
 });
 
+test('a parent who denies the camera prompt gets a running session with the avatar', async () => {
+  fakeCamera.statusAfterPrompt = 'denied';
+  await openMirrorOffer();
+  await pressButton('Ask a grown-up');
+  await passGate();
+  await finishGetReady();
+  expect(screen.getByLabelText('Your buddy brushes along')).toBeOnTheScreen();
+});
+
 test('the mirror is offered once', async () => {
   await openMirrorOffer();
   await pressButton('Brush without the mirror');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fakeAudio } from '../fakeAudio';
 import { passGate } from '../flows';
 import { changeAppState, pressButton, renderApp } from '../renderApp';
 import { setLocalTime } from '../time';
@@ -8,6 +9,12 @@ beforeEach(async () => {
   await renderApp({ records: [] });
   await pressButton('Add first child');
   await passGate();
+});
+
+test('the gate speaks "Ask a grown-up" and not its question', () => {
+  expect(fakeAudio.playedKeys.filter((key) => key.startsWith('prompts/'))).toEqual([
+    'prompts/ask-a-grown-up',
+  ]);
 });
 
 test('leaving the parent area locks the gate', async () => {

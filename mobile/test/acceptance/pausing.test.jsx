@@ -49,6 +49,20 @@ describe('20 s into a story', () => {
     expect(fakeAudio.isPlaying(STORY_KEY)).toBe(false);
   });
 
+  test('a pause timeout after half the session earns 1 star and no XP', async () => {
+    await advanceTime(12_000);
+    await pressButton('Pause');
+    jest.setSystemTime(Date.now() + SIX_MINUTES_MS);
+    await advanceTime(1000);
+    expect(app.readRecord().child).toMatchObject({ stars: 1, xp: 0 });
+  });
+
+  test('a kill keeps the checkpoint of a pause', async () => {
+    await pressButton('Pause');
+    await app.restartApp();
+    expect(app.readRecord().recentSessions).toMatchObject([{ actualSec: 20 }]);
+  });
+
   test('a kill keeps the checkpoint of the second quadrant', async () => {
     await app.restartApp();
     expect(app.readRecord().recentSessions).toMatchObject([{ actualSec: 15, quadrantsDone: 1 }]);

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBilling } from '../../src/services/billing/createBilling';
-import { buildRecord } from '../factories';
+import { buildRecord, buildStorageEntries } from '../factories';
 import { fakeAudio } from '../fakeAudio';
 import { API_URL, installFakeServer, setConnected } from '../fakeNetwork';
+import { createFakeStorage } from '../fakeStorage';
 import { buildStorePurchase, createFakeStoreAdapter } from '../fakeStoreAdapter';
 import { finishGetReady, openHome, openMode, passGate, startSession } from '../flows';
 import { advanceTime, changeAppState, pressButton, renderApp } from '../renderApp';
@@ -25,7 +26,7 @@ beforeEach(() => {
   server = installFakeServer();
 });
 
-test('check 9: Start shows the paywall after 5 free sessions and works after a purchase', async () => {
+test('acceptance check 9: Start shows the paywall after 5 free sessions and works after a purchase', async () => {
   await openPaywall();
   expect(screen.getByRole('heading', { name: 'A grown-up’s turn' })).toBeOnTheScreen();
 
@@ -41,7 +42,7 @@ test('check 9: Start shows the paywall after 5 free sessions and works after a p
   expect(fakeAudio.playedKeys).toContain('effects/music-fun');
 });
 
-test('check 10: a lifetime purchase starts a session in airplane mode with no prompt', async () => {
+test('acceptance check 10: a lifetime purchase starts a session in airplane mode with no prompt', async () => {
   const storeAdapter = createFakeStoreAdapter([buildStorePurchase('lifetime')]);
   const app = await renderApp({ ...USED_TRIAL, billing: createBilling(storeAdapter, API_URL) });
   setConnected(false);
@@ -51,6 +52,13 @@ test('check 10: a lifetime purchase starts a session in airplane mode with no pr
   await startSession('Fun Mode');
 
   expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('the store restores a purchase whose saved entitlement is unreadable', async () => {
+  const storage = createFakeStorage({ ...buildStorageEntries(), 'brushwood:v1:entitlement': '{' });
+  const storeAdapter = createFakeStoreAdapter([buildStorePurchase('lifetime')]);
+  await renderApp({ storage, billing: createBilling(storeAdapter, API_URL) });
+  expect(storage.readJson('brushwood:v1:entitlement').kind).toBe('lifetime');
 });
 
 test('a purchase approved in the background unlocks on foreground', async () => {
@@ -99,4 +107,9 @@ test('the paywall leads to heard stories', async () => {
   await openPaywall({ records: [buildRecord({ heardIds })] });
   await pressButton('Stories');
   expect(screen.getByRole('button', { name: /as a bedtime book$/ })).toBeOnTheScreen();
+});
+
+test('the profile picker shows the free sessions left', async () => {
+  await renderApp({ entitlement: { freeSessionsUsed: 2 } });
+  expect(screen.getByText(/^3 free .* left$/)).toBeOnTheScreen();
 });

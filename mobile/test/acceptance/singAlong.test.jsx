@@ -1,12 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { SONGS } from '../../src/catalog/songs';
+import { getSong } from '../../src/catalog/songs';
 import { buildRecord } from '../factories';
 import { fakeAudio } from '../fakeAudio';
 import { finishGetReady, openHome, openMode } from '../flows';
 import { advanceTime, pressButton, renderApp } from '../renderApp';
 
-const TODDLER_SONGS = SONGS.filter(({ minAge, maxAge }) => minAge <= 3 && maxAge >= 3);
+const TODDLER_SONGS = [
+  'open-wide',
+  'toothbrush-train',
+  'good-night-little-teeth',
+  'big-parade',
+  'snowflake-waltz',
+  'bubble-island',
+  'round-them-up',
+  'nice-and-easy',
+].map(getSong);
 const [FIRST_SONG, SECOND_SONG] = TODDLER_SONGS;
 const FIRST_SONG_KEY = `songs/${FIRST_SONG.id}`;
 
@@ -30,6 +39,11 @@ describe('acceptance check 12: age filter', () => {
     await advanceTime(waitMs);
     expect(fakeAudio.isPlaying(FIRST_SONG_KEY)).toBe(expected);
   });
+});
+
+test('a preview starts on the hook', async () => {
+  await pressButton('Preview Open Wide');
+  expect(Math.floor(fakeAudio.findPlayer('songs/open-wide').currentTime)).toBe(19);
 });
 
 test.each(['Back', 'Start', `Preview ${SECOND_SONG.title}`])(

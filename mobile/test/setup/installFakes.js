@@ -9,7 +9,7 @@ import { DEFAULT_NOW, setTimeZone } from '../time';
 jest.mock('expo-audio', () => require('../fakeAudio').expoAudioModule);
 jest.mock('expo-camera', () => require('../fakeCamera').expoCameraModule);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => require('../fakeKeepAwake').expoKeepAwakeModule);
 jest.mock('expo-localization', () => require('../fakeLocalization').expoLocalizationModule);
 jest.mock(
   'react-native-safe-area-context',
