@@ -48,7 +48,7 @@ async function addFirstChild(page) {
 async function visitParentScreens(page) {
   await openParentArea(page);
   await pressButton(page, /^Reminders/);
-  await pressButton(page, 'Add morning and bedtime for Maya');
+  await pressButton(page, 'Add morning and evening for Maya');
   await pressButton(page, 'Back');
   for (const title of PARENT_ROWS) {
     await pressButton(page, new RegExp(`^${title},`));

@@ -23,6 +23,21 @@ test('story session', async ({ page, capture }) => {
   await capture('brushing-quit');
 });
 
+test('a scrolled story list and an older child', async ({ page, capture }) => {
+  await openApp(page, buildSampleFamily());
+  await openHome(page, 'Alexandria Wilhelmin');
+  await openMode(page, 'Story Time');
+  await page.getByRole('radio').last().click();
+  await capture('story-list-scrolled');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Wait for me');
+  await capture('get-ready-waiting');
+  await pressButton(page, 'I’m ready!');
+  await page.getByRole('timer').waitFor();
+  await skipBrushingTime(page, 44_000);
+  await capture('brushing-last-quadrant');
+});
+
 test('toddler without the mirror', async ({ page, capture }) => {
   // Chromium's test camera is always permitted, so the undecided state is injected.
   await page.addInitScript(() => {
@@ -32,6 +47,7 @@ test('toddler without the mirror', async ({ page, capture }) => {
   await openHome(page, 'Theo');
   await capture('home-new-child');
   await openMode(page, 'Fun Mode');
+  await capture('mode-select-fun');
   await pressButton(page, 'Start');
   await capture('mirror-offer');
   await pressButton(page, 'Brush without the mirror');

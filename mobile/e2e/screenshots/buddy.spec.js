@@ -65,4 +65,6 @@ test('star goal', async ({ page, capture }) => {
   await capture('goal-form');
   await pressButton(page, 'Save goal');
   await capture('goal-overview');
+  await pressButton(page, 'Remove goal');
+  await capture('goal-remove');
 });

@@ -1,5 +1,6 @@
-import { buildStorageEntries } from '../../test/factories';
-import { openApp, openAppWithEntries, passGate, pressButton } from '../support/app';
+import { AVATARS } from '../../src/catalog/unlockables';
+import { buildRecord, buildStorageEntries } from '../../test/factories';
+import { openApp, openAppWithEntries, openParentArea, passGate, pressButton } from '../support/app';
 import { buildSampleFamily } from '../support/sampleFamily';
 import { test } from '../support/screenshots';
 
@@ -24,12 +25,31 @@ test('first launch', async ({ page, capture }) => {
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Save');
   await capture('picker-one-child');
+  await pressButton(page, 'Add a child');
+  await passGate(page);
+  await page.getByLabel('Name').fill('Theo');
+  await page.getByRole('radio', { name: '2024' }).click();
+  await page.getByRole('radio', { name: /^Pip/ }).click();
+  await capture('editor-buddy');
+  await pressButton(page, 'Save');
+  await capture('picker-two-children');
 });
 
 test('family picker', async ({ page, capture }) => {
   await openApp(page, buildSampleFamily());
   await page.getByText('Theo').waitFor();
   await capture('picker-family');
+});
+
+test('six children', async ({ page, capture }) => {
+  const records = ['Maya', 'Theo', 'Ines', 'Omar', 'June', 'Kai'].map((name, index) =>
+    buildRecord({ child: { id: `child-${index}`, name, avatarId: AVATARS[index].id } }),
+  );
+  await openApp(page, { records });
+  await page.getByText('Theo').waitFor();
+  await capture('picker-six-children');
+  await openParentArea(page);
+  await capture('dashboard-six-children');
 });
 
 test('unreadable profile', async ({ page, capture }) => {

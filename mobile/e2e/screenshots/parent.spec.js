@@ -49,6 +49,10 @@ test('children', async ({ page, capture }) => {
   await capture('dashboard-three-children');
   await pressButton(page, /^Children/);
   await capture('children');
+  await pressButton(page, /^Maya, Born/);
+  await capture('editor-saved-child');
+  await pressButton(page, /^Delete/);
+  await capture('editor-delete');
 });
 
 test('reminders', async ({ page, capture }) => {
@@ -79,7 +83,7 @@ test('reminder limit', async ({ page, capture }) => {
   await openApp(page, buildParentAreaFamily({ reminders }));
   await openParentArea(page);
   await pressButton(page, /^Reminders/);
-  await pressButton(page, 'Add morning and bedtime for Theo');
+  await pressButton(page, 'Add morning and evening for Theo');
   await capture('reminders-limit');
 });
 

@@ -49,7 +49,7 @@ test('badges and dress up', async ({ page, capture }) => {
   await pressControl(page, 'tab', 'Dress up');
   await pressControl(page, 'radio', 'Pirate Hat');
   await capture('rewards-dress-up');
-  await pressControl(page, 'tab', 'Animal friends');
+  await pressControl(page, 'tab', 'Buddies');
   await pressControl(page, 'radio', 'Ziggy the raccoon');
   await capture('rewards-dress-up-friends');
   await pressControl(page, 'tab', 'Places');

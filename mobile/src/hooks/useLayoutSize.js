@@ -1,12 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../theme';
+import { sizes, tabletScale } from '../theme';
 
 export function useLayoutSize() {
   const { width, height } = useWindowDimensions();
+  const isTablet = width >= sizes.tabletWindowWidth;
   return {
     isCompact: height < sizes.compactWindowHeight,
-    isTablet: width >= sizes.tabletWindowWidth,
+    isTablet,
+    scale: isTablet ? tabletScale : 1,
     contentWidth: Math.min(width, sizes.maxContentWidth),
   };
 }

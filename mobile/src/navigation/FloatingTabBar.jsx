@@ -2,18 +2,22 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/shared/AppText';
 import { ContentColumn } from '../components/shared/ContentColumn';
-import { Illustration } from '../components/shared/Illustration';
+import { InlineIllustration } from '../components/shared/Illustration';
 import { Row } from '../components/shared/Row';
 import { Touchable } from '../components/shared/Touchable';
-import { useBottomInset } from '../hooks/useTabBarInset';
+import { useBottomInset, useTabBarInset } from '../hooks/useTabBarInset';
 import { useServices } from '../services/ServicesContext';
-import { colors, radii, shadows, sizes, spacing } from '../theme';
+import { colors, gradients, radii, shadows, sizes, spacing } from '../theme';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { LinearGradient } from 'expo-linear-gradient';
 
 const TAB_IMAGE_KEYS = { Brush: 'icons/toothbrush', Rewards: 'icons/trophy', Buddy: 'icons/heart' };
 
 export function FloatingTabBar({ state, navigation }) {
   const { audio } = useServices();
   const bottom = useBottomInset();
+  const fadeHeight = useTabBarInset();
+  const height = sizes.tabBar * useLayoutSize().scale;
 
   function openTab(name) {
     audio.playEffect('select');
@@ -21,38 +25,44 @@ export function FloatingTabBar({ state, navigation }) {
   }
 
   return (
-    <ContentColumn style={[styles.position, { bottom }]}>
-      <Row role="tablist" gap={spacing.xs} style={styles.bar}>
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={name}
-              aria-selected={isSelected}
-              onPress={() => openTab(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Illustration imageKey={TAB_IMAGE_KEYS[name]} size={32} />
-              <AppText
-                variant="labelSmall"
-                color={isSelected ? colors.primary : colors.textSecondary}
+    <>
+      <LinearGradient
+        colors={gradients.backgroundFade}
+        style={[styles.fade, { height: fadeHeight }]}
+      />
+      <ContentColumn style={[styles.position, { bottom }]}>
+        <Row role="tablist" gap={spacing.xs} style={[styles.bar, { height }]}>
+          {state.routes.map(({ key, name }, index) => {
+            const isSelected = index === state.index;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={name}
+                aria-selected={isSelected}
+                onPress={() => openTab(name)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
               >
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </Row>
-    </ContentColumn>
+                <InlineIllustration imageKey={TAB_IMAGE_KEYS[name]} size={32} />
+                <AppText
+                  variant="labelSmall"
+                  color={isSelected ? colors.primary : colors.textSecondary}
+                >
+                  {name}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </Row>
+      </ContentColumn>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   position: { position: 'absolute' },
   bar: {
-    height: sizes.tabBar,
     padding: 6,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,

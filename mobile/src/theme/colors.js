@@ -49,6 +49,7 @@ export const gradients = {
   pink: ['#FF9DBE', colors.pink],
   danger: ['#CF2453', colors.danger],
   card: [colors.card, colors.card],
+  backgroundFade: ['rgba(248, 245, 255, 0)', colors.background, colors.background],
 };
 
 export const rarityColors = {

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
+export const spacing = { xs: 4, sm: 8, ms: 12, md: 16, lg: 24 };
 
 export const radii = { small: 10, parentCard: 16, card: 24, sheet: 32, pill: 999 };
 
@@ -7,12 +7,15 @@ export const sizes = {
   childTarget: 56,
   parentTarget: 48,
   tabBar: 72,
-  maxContentWidth: 680,
+  maxContentWidth: 760,
   maxPictureWidth: 820,
-  maxDialogWidth: 420,
+  maxDialogWidth: 540,
   compactWindowHeight: 720,
   tabletWindowWidth: 700,
 };
+
+/** The factor by which text, icons and controls grow on a tablet. */
+export const tabletScale = 1.3;
 
 export const shadows = {
   card: { boxShadow: '0 3px 12px rgba(69, 11, 113, 0.09)' },

@@ -15,7 +15,7 @@ export const textVariants = {
   labelSmall: { fontFamily: fontFamilies.display, fontSize: 15, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.bodyBold, fontSize: 21, lineHeight: 29 },
   captionCompact: { fontFamily: fontFamilies.bodyBold, fontSize: 18, lineHeight: 24 },
-  captionLarge: { fontFamily: fontFamilies.bodyBold, fontSize: 28, lineHeight: 38 },
+  captionLarge: { fontFamily: fontFamilies.bodyBold, fontSize: 25, lineHeight: 33 },
   body: { fontFamily: fontFamilies.body, fontSize: 16, lineHeight: 22 },
   bodyBold: { fontFamily: fontFamilies.bodyBold, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: fontFamilies.body, fontSize: 14, lineHeight: 19 },

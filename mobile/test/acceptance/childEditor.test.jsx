@@ -18,6 +18,13 @@ test('a blank name gets an inline message', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a name or nickname.');
 });
 
+test('a child added from the picker defaults to an avatar that no sibling has', async () => {
+  await renderApp();
+  await pressButton('Add a child');
+  await passGate();
+  expect(screen.getByRole('radio', { name: 'Clover the rabbit' })).toBeChecked();
+});
+
 test('a double tap on Save adds one child', async () => {
   await fillEditor('  Zoë ');
   await doubleTapButton('Save');

@@ -47,8 +47,8 @@ test('the figures of a 45-day history with gaps, unfinished sessions and a clock
     '9 days, Current streak',
     '17 days, Best streak',
     'Level 5, Top level',
-    '13 sessions in 7 days',
-    '42 sessions in 30 days',
+    '13 brushes in 7 days',
+    '42 brushes in 30 days',
     '1:56 average',
   ]);
 });
@@ -78,6 +78,11 @@ test('a bar and the arrows select the day whose detail is shown', async () => {
   await pressButton(/^Thu, Mar 11:/);
   await pressButton('Previous day');
   expect(screen.getByText('Unfinished 1:30')).toBeOnTheScreen();
+});
+
+test('the newest session is first among the recent ones', async () => {
+  await openDashboardWithHistory();
+  expect(listLabels(/, Finished, /)[0]).toBe('Fun Facts, Today, 7:30 AM, Finished, 2:00');
 });
 
 test('the last finished story offers its question', async () => {

@@ -13,7 +13,7 @@ describe('acceptance check 1: empty start', () => {
     await renderFreshInstall();
 
     expect(screen.getByRole('heading', { name: 'Brushwood' })).toBeOnTheScreen();
-    expect(screen.getByText('The first 5 sessions are free.')).toBeOnTheScreen();
+    expect(screen.getByText('Brush 5 times for free.')).toBeOnTheScreen();
   });
 
   test('"Not now" leads to an empty profile list', async () => {

@@ -29,7 +29,7 @@ test('choosing an age band shows its toothpaste amount', async () => {
 
 test.each([
   [/^Privacy policy/, /If you buy nothing, the app never contacts it/],
-  [/^Terms/, /first 5 finished sessions are free/],
+  [/^Terms/, /first 5 finished brushes are free/],
   [/^About/, 'Version 1.2.3'],
 ])('the row %s opens its page', async (rowName, expectedText) => {
   await openMenuRow(rowName);

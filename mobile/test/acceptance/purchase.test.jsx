@@ -97,7 +97,7 @@ test('a refused purchase is explained and leaves the free sessions', async () =>
   await pressButton(BUY_LIFETIME);
   expect(queryHeading('That didn’t go through')).toBeOnTheScreen();
   await pressButton('Not now');
-  expect(screen.getByText('3 of 5 free sessions left')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 5 free brushes left')).toBeOnTheScreen();
 });
 
 test('Ask to Buy waits, then unlocks on approval', async () => {

@@ -31,7 +31,7 @@ async function openReminders(reminders, notifierOptions = { status: 'granted' })
 
 test('a double tap on the pair asks for permission and schedules two reminders', async () => {
   const { notifier } = await openReminders([], { status: 'undetermined' });
-  await doubleTapButton('Add morning and bedtime for Maya');
+  await doubleTapButton('Add morning and evening for Maya');
   expect(listScheduled(notifier)).toMatchObject([
     { hour: 7, minute: 30, weekday: null },
     { hour: 19, minute: 30, weekday: null },
@@ -81,13 +81,13 @@ test('a change beyond 64 notifications is refused with the reason', async () => 
   );
   await openReminders([...reminders, buildReminder({ enabled: false })]);
   await pressControl('switch', TOGGLE_NAME);
-  expect(screen.getByText(/can schedule 64 alerts on one phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/can schedule 64 alerts/)).toBeOnTheScreen();
 });
 
 test('denying the prompt shows a banner that opens the system settings', async () => {
   await openReminders([], { statusAfterPrompt: 'denied' });
-  await pressButton('Add morning and bedtime for Maya');
-  await pressButton('Open phone settings');
+  await pressButton('Add morning and evening for Maya');
+  await pressButton('Open device settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -106,7 +106,7 @@ test('toggles are disabled until permission is granted in the system settings', 
 test('a scheduling failure is shown until a retry succeeds', async () => {
   const { notifier } = await openReminders([]);
   jest.spyOn(notifier, 'schedule').mockRejectedValueOnce(new Error('Injected scheduling failure'));
-  await pressButton('Add morning and bedtime for Maya');
+  await pressButton('Add morning and evening for Maya');
 
   await pressButton('Try again');
 

@@ -62,7 +62,7 @@ test('turning the mirror on requests the camera', async () => {
 test('the camera banner disappears after permission is granted in the system settings', async () => {
   fakeCamera.status = 'denied';
   await openSettings();
-  await pressButton('Open phone settings');
+  await pressButton('Open device settings');
 
   fakeCamera.status = 'granted';
   await changeAppState('active');

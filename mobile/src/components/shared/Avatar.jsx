@@ -17,23 +17,24 @@ function AnimatedLayer({ imageKey, style }) {
   );
 }
 
-function Face({ avatarId, face, idleProgress }) {
-  const faceKey = `avatars/${avatarId}/face-${face}`;
-  if (!idleProgress || !CLOSED_EYE_FACES[face]) {
-    return <CoverIllustration imageKey={faceKey} />;
-  }
+/** The first layer stays mounted when `face` changes, because a remounted image starts blank. */
+function Face({ avatarId, face, idleProgress, isAnimated }) {
+  const closedEyeFace = isAnimated && CLOSED_EYE_FACES[face];
+  const blinkOpacity = closedEyeFace ? 0 : 1;
   const interpolateOpacity = (outputRange) =>
     idleProgress.interpolate({ inputRange: BLINK_INPUTS, outputRange });
   return (
     <>
       <AnimatedLayer
-        imageKey={faceKey}
-        style={{ opacity: interpolateOpacity([1, 1, 0, 0, 1, 1]) }}
+        imageKey={`avatars/${avatarId}/face-${face}`}
+        style={{ opacity: interpolateOpacity([1, 1, blinkOpacity, blinkOpacity, 1, 1]) }}
       />
-      <AnimatedLayer
-        imageKey={`avatars/${avatarId}/face-${CLOSED_EYE_FACES[face]}`}
-        style={{ opacity: interpolateOpacity([0, 0, 1, 1, 0, 0]) }}
-      />
+      {closedEyeFace && (
+        <AnimatedLayer
+          imageKey={`avatars/${avatarId}/face-${closedEyeFace}`}
+          style={{ opacity: interpolateOpacity([0, 0, 1, 1, 0, 0]) }}
+        />
+      )}
     </>
   );
 }
@@ -82,7 +83,7 @@ export function Avatar({
       <Animated.View style={[styles.body, breathStyle]}>
         <CoverIllustration imageKey={`avatars/${avatarId}/body-${pose}`} />
         <CosmeticLayer slot="neck" {...outfit} />
-        <Face avatarId={avatarId} face={face} idleProgress={isAnimated ? idleProgress : null} />
+        <Face avatarId={avatarId} face={face} idleProgress={idleProgress} isAnimated={isAnimated} />
         <CosmeticLayer slot="glasses" {...outfit} />
         <CosmeticLayer slot="hat" {...outfit} />
         {isBrushing && (

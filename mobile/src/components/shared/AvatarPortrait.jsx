@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../theme';
-import { Illustration } from './Illustration';
+import { InlineIllustration } from './Illustration';
 
 export function AvatarPortrait({ avatarId, size = 44 }) {
   return (
     <View style={styles.circle}>
-      <Illustration imageKey={`avatars/${avatarId}/portrait`} size={size} />
+      <InlineIllustration imageKey={`avatars/${avatarId}/portrait`} size={size} />
     </View>
   );
 }

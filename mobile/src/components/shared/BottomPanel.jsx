@@ -17,11 +17,12 @@ export function BottomPanel({ hasTabBar = false, children }) {
 
 const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     marginTop: -radii.sheet,
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  column: { gap: spacing.ms },
+  column: { flexShrink: 1, gap: spacing.ms },
 });

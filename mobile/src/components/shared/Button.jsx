@@ -1,12 +1,13 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { colors, gradients, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 const TRANSPARENT = {
   gradient: [colors.transparent, colors.transparent],
@@ -42,6 +43,7 @@ const SIZES = {
 /** `size="large"` is a child screen's one main action, and answers with sound and haptics. */
 export function Button({
   label,
+  detail,
   icon,
   variant = 'primary',
   size = 'medium',
@@ -54,6 +56,8 @@ export function Button({
   const { audio } = useServices();
   const { gradient, edgeColor, textColor } = VARIANTS[variant];
   const { minHeight, edgeHeight, textVariant, iconSize } = SIZES[size];
+  const { scale } = useLayoutSize();
+  const borderRadius = radii.sheet * scale;
 
   function handlePress() {
     if (size === 'large') {
@@ -66,29 +70,36 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={detail}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={handlePress}
       style={[
-        styles.edge,
-        { minHeight, backgroundColor: edgeColor, paddingBottom: edgeHeight },
+        { minHeight: minHeight * scale, paddingBottom: edgeHeight },
+        { borderRadius, backgroundColor: edgeColor },
         style,
       ]}
       {...touchableProps}
     >
-      <LinearGradient colors={gradient} style={styles.face}>
+      <LinearGradient colors={gradient} style={[styles.face, { borderRadius }]}>
         {isLoading && <ActivityIndicator color={textColor} />}
         {icon && !isLoading && <Icon name={icon} size={iconSize} color={textColor} />}
-        <AppText variant={textVariant} color={textColor} align="center" style={styles.label}>
-          {label}
-        </AppText>
+        <View style={styles.label}>
+          <AppText variant={textVariant} color={textColor} align={detail ? 'left' : 'center'}>
+            {label}
+          </AppText>
+          {detail && (
+            <AppText variant="labelSmall" color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+              {detail}
+            </AppText>
+          )}
+        </View>
       </LinearGradient>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  edge: { borderRadius: radii.sheet },
   face: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -96,8 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.sheet,
+    paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useCaptionVariant } from '../../hooks/useLayoutSize';
+import { useCaptionVariant, useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, spacing, textVariants } from '../../theme';
 
 /**
@@ -8,7 +8,8 @@ import { colors, spacing, textVariants } from '../../theme';
  * grows over the picture, so that the picture never changes size.
  */
 export function CaptionedPicture({ caption, lineCount = 2, children }) {
-  const captionHeight = textVariants[useCaptionVariant()].lineHeight * lineCount + 2 * spacing.ms;
+  const lineHeight = textVariants[useCaptionVariant()].lineHeight * useLayoutSize().scale;
+  const captionHeight = lineHeight * lineCount + 2 * spacing.ms;
   return (
     <View style={styles.fill}>
       <View style={[styles.fill, { marginBottom: captionHeight }]}>{children}</View>

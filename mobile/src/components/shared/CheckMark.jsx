@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../theme';
 import { Icon } from './Icon';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** A filled circle with a check, or an empty ring when `isChecked` is false. */
 export function CheckMark({ size = 28, isChecked = true }) {
+  const diameter = size * useLayoutSize().scale;
   return (
     <View
       style={[
         styles.circle,
-        { width: size, height: size },
+        { width: diameter, height: diameter },
         isChecked ? styles.checked : styles.unchecked,
       ]}
     >

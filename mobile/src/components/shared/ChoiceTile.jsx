@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
-import { Illustration } from './Illustration';
+import { InlineIllustration } from './Illustration';
 import { Touchable } from './Touchable';
 
 /** One option of a Grid. `role` is 'radio' or 'checkbox'; `imageKey` and `detail` are optional. */
@@ -24,7 +24,7 @@ export function ChoiceTile({
       style={[styles.tile, isSelected && styles.selectedTile]}
       {...touchableProps}
     >
-      {imageKey && <Illustration imageKey={imageKey} size={imageSize} />}
+      {imageKey && <InlineIllustration imageKey={imageKey} size={imageSize} />}
       <AppText variant={imageKey ? 'smallBold' : 'label'} align="center" numberOfLines={2}>
         {label}
       </AppText>

@@ -6,8 +6,9 @@ import { radii, spacing } from '../../theme';
 import { ContentColumn } from './ContentColumn';
 import { CoverIllustration } from './Illustration';
 import { SpeechBubble } from './SpeechBubble';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
-const BUBBLE_HEIGHT = 48;
+const BUBBLE_HEIGHT = 52;
 const MAX_AVATAR_SIZE = 560;
 
 /**
@@ -17,7 +18,8 @@ const MAX_AVATAR_SIZE = 560;
 export function CompanionStage({ backgroundId, header, message, renderAvatar, children }) {
   const { top } = useSafeAreaInsets();
   const [{ width, height }, handleLayout] = useMeasuredSize();
-  const avatarSize = Math.max(Math.min(width, height - BUBBLE_HEIGHT, MAX_AVATAR_SIZE), 0);
+  const bubbleHeight = BUBBLE_HEIGHT * useLayoutSize().scale;
+  const avatarSize = Math.max(Math.min(width, height - bubbleHeight, MAX_AVATAR_SIZE), 0);
   return (
     <View style={styles.fill}>
       <CoverIllustration imageKey={`backgrounds/${backgroundId}`} />
@@ -25,7 +27,7 @@ export function CompanionStage({ backgroundId, header, message, renderAvatar, ch
         {header}
         <View onLayout={handleLayout} style={styles.ground}>
           {renderAvatar(avatarSize)}
-          <View style={[styles.bubble, { bottom: avatarSize }]}>
+          <View style={[styles.bubble, { minHeight: height - avatarSize }]}>
             {message && <SpeechBubble text={message} />}
           </View>
           {children}
@@ -42,8 +44,8 @@ const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
     width: '100%',
-    height: BUBBLE_HEIGHT * 2,
-    marginBottom: -BUBBLE_HEIGHT,
+    top: 0,
+    justifyContent: 'flex-end',
     pointerEvents: 'none',
   },
 });

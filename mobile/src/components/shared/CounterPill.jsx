@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../domain/text';
-import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { colors, radii, shadows, spacing } from '../../theme';
 import { AppText } from './AppText';
-import { Illustration } from './Illustration';
+import { InlineIllustration } from './Illustration';
 import { Row } from './Row';
 
 /** A picture and a number. `label` is the whole text for screen readers, such as "3 stars". */
 export function CounterPill({ imageKey, count, label }) {
   return (
     <Row accessible aria-label={label} gap={spacing.xs} style={styles.pill}>
-      <Illustration imageKey={imageKey} size={28} />
+      <InlineIllustration imageKey={imageKey} size={28} />
       <AppText variant="heading">{count}</AppText>
     </Row>
   );
@@ -24,7 +24,7 @@ export function StarCounter({ starCount }) {
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: sizes.parentTarget,
+    paddingVertical: 10,
     paddingHorizontal: spacing.ms,
     borderRadius: radii.pill,
     backgroundColor: colors.card,

@@ -15,7 +15,6 @@ const RING_WIDTH = 4;
 export function CoverCard({
   imageKey,
   aspectRatio = 4 / 3,
-  isHorizontal = false,
   title,
   subtitle,
   label = `${title}, ${subtitle}`,
@@ -24,7 +23,6 @@ export function CoverCard({
   isSelected,
   onSelect,
 }) {
-  const layout = isHorizontal ? horizontalLayout : verticalLayout;
   return (
     <View style={styles.container}>
       <Touchable
@@ -34,8 +32,8 @@ export function CoverCard({
         onPress={onSelect}
         style={[styles.card, isSelected && styles.selectedCard]}
       >
-        <View style={[styles.clip, layout.direction]}>
-          <View style={[layout.picture, { aspectRatio }]}>
+        <View style={[styles.clip, isSelected && styles.selectedClip]}>
+          <View style={[styles.picture, { aspectRatio }]}>
             <CoverIllustration imageKey={imageKey} resizeMethod="resize" />
             {tag && <View style={styles.tag}>{tag}</View>}
             {isSelected && (
@@ -44,9 +42,9 @@ export function CoverCard({
               </View>
             )}
           </View>
-          <View style={layout.text}>
-            <AppText variant={isHorizontal ? 'heading' : 'label'}>{title}</AppText>
-            <AppText variant="small" color={colors.textSecondary}>
+          <View style={styles.text}>
+            <AppText variant="label">{title}</AppText>
+            <AppText variant="small" color={isSelected ? colors.text : colors.textSecondary}>
               {subtitle}
             </AppText>
           </View>
@@ -70,9 +68,11 @@ const styles = StyleSheet.create({
   clip: {
     flexGrow: 1,
     borderRadius: radii.card - RING_WIDTH,
-    backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  selectedClip: { backgroundColor: colors.mintLight },
+  picture: { width: '100%' },
+  text: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
   tag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   checkMark: {
     position: 'absolute',
@@ -82,17 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  action: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
-});
-
-const verticalLayout = StyleSheet.create({
-  direction: { flexDirection: 'column' },
-  picture: { width: '100%' },
-  text: { paddingHorizontal: spacing.ms, paddingVertical: spacing.sm },
-});
-
-const horizontalLayout = StyleSheet.create({
-  direction: { flexDirection: 'row' },
-  picture: { width: '47%' },
-  text: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
+  action: { position: 'absolute', top: 0, right: 0 },
 });

@@ -15,7 +15,7 @@ const TEXT_PROPS = {
   numberOfLines: 2,
 };
 
-/** `trailing` sits at the end of the title row, and `children` below it. */
+/** `trailing` sits at the end of the title row, and `children` below it. No `title` omits the row. */
 export function GradientHeader({ title, subtitle, onBack, trailing, children }) {
   const { top } = useSafeAreaInsets();
   return (
@@ -26,20 +26,22 @@ export function GradientHeader({ title, subtitle, onBack, trailing, children }) 
       style={[styles.header, { paddingTop: top + spacing.sm }]}
     >
       <ContentColumn style={styles.column}>
-        <Row gap={spacing.ms} style={styles.titleRow}>
-          {onBack && <IconButton icon="arrow-left" label="Back" onPress={() => onBack()} />}
-          <View style={styles.titles}>
-            <AppText variant="title" role="heading" {...TEXT_PROPS}>
-              {title}
-            </AppText>
-            {subtitle && (
-              <AppText variant="small" {...TEXT_PROPS}>
-                {subtitle}
+        {title && (
+          <Row gap={spacing.ms} style={styles.titleRow}>
+            {onBack && <IconButton icon="arrow-left" label="Back" onPress={() => onBack()} />}
+            <View style={styles.titles}>
+              <AppText variant="title" role="heading" {...TEXT_PROPS}>
+                {title}
               </AppText>
-            )}
-          </View>
-          {trailing}
-        </Row>
+              {subtitle && (
+                <AppText variant="small" {...TEXT_PROPS}>
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {trailing}
+          </Row>
+        )}
         {children}
       </ContentColumn>
     </LinearGradient>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 
 const TONES = {
@@ -24,10 +24,7 @@ export function IconTile({ icon, tone = 'primary' }) {
 
 const styles = StyleSheet.create({
   tile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: spacing.sm,
     borderRadius: radii.small,
   },
 });

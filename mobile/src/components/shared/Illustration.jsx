@@ -1,6 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 
 import { getImageSource } from '../../catalog/assets';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** A bundled image. Without `description`, screen readers skip it. */
 export function Illustration({
@@ -24,6 +25,11 @@ export function Illustration({
       {...imageProps}
     />
   );
+}
+
+/** An Illustration beside text, whose `size` grows with that text on a tablet. */
+export function InlineIllustration({ size, ...illustrationProps }) {
+  return <Illustration size={size * useLayoutSize().scale} {...illustrationProps} />;
 }
 
 /** An Illustration that fills its parent and is cropped to it. */

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Screen } from './Screen';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** The dark, non-scrolling frame of Brushing and the bedtime book. */
 export function NightScreen({ children }) {
@@ -22,6 +23,7 @@ export function NightScreen({ children }) {
 
 /** A close button, a centered title with `children` under it, and an optional `trailing` button. */
 export function NightHeader({ title, closeLabel, onClose, trailing, children }) {
+  const { scale } = useLayoutSize();
   return (
     <Row>
       <IconButton icon="close" label={closeLabel} onPress={() => onClose()} />
@@ -37,7 +39,7 @@ export function NightHeader({ title, closeLabel, onClose, trailing, children }) 
         </AppText>
         {children}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={{ width: sizes.childTarget * scale }}>{trailing}</View>
     </Row>
   );
 }
@@ -45,5 +47,4 @@ export function NightHeader({ title, closeLabel, onClose, trailing, children }) 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.ms, maxWidth: sizes.maxPictureWidth },
   titles: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  trailing: { width: sizes.childTarget },
 });

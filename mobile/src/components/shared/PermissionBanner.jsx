@@ -6,7 +6,7 @@ import { WarningBanner } from './WarningBanner';
 export function PermissionBanner({ canAskAgain, requestLabel, onRequest, ...bannerProps }) {
   return (
     <WarningBanner
-      actionLabel={canAskAgain ? requestLabel : 'Open phone settings'}
+      actionLabel={canAskAgain ? requestLabel : 'Open device settings'}
       onAction={canAskAgain ? onRequest : () => Linking.openSettings()}
       {...bannerProps}
     />

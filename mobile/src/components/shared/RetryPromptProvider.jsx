@@ -24,7 +24,7 @@ export function RetryPromptProvider({ children }) {
         isVisible={resolvers.length > 0}
         imageKey="spots/save-failed"
         title="That didn’t save"
-        message="Everything from before is safe. If this phone is nearly full, free up some space, then retry."
+        message="Everything from before is safe. If this device is nearly full, free up some space, then retry."
       >
         <Button label="Retry" icon="refresh" onPress={() => answerPrompt(true)} />
         <Button label="Don’t save" variant="text" onPress={() => answerPrompt(false)} />

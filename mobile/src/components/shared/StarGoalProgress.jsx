@@ -4,18 +4,20 @@ import { countGoalStars, formatGoalProgress } from '../../domain/starGoal';
 import { colors, gradients, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Illustration } from './Illustration';
+import { InlineIllustration } from './Illustration';
 import { ProgressBar } from './ProgressBar';
 import { Row } from './Row';
 import { StarGoalJar } from './StarGoalJar';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 export function StarGoalProgress({ goal }) {
+  const { scale } = useLayoutSize();
   return (
     <View style={styles.container}>
       <Row gap={0} style={styles.pictures}>
-        <StarGoalJar goal={goal} size={144} />
+        <StarGoalJar goal={goal} size={144 * scale} />
         <Icon name="arrow-right-thick" size={32} color={colors.outline} />
-        <Illustration imageKey={`treats/${goal.treatId}`} size={104} />
+        <InlineIllustration imageKey={`treats/${goal.treatId}`} size={104} />
       </Row>
       <AppText variant="title" align="center" role="heading">
         {goal.title}

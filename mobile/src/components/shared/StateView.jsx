@@ -7,10 +7,12 @@ import { Illustration } from './Illustration';
 
 /** An empty, error or waiting state: a picture, what happened, and the next step as `children`. */
 export function StateView({ imageKey, title, message, children }) {
-  const { isCompact } = useLayoutSize();
+  const { isCompact, scale } = useLayoutSize();
   return (
     <View style={styles.container}>
-      {imageKey && <Illustration imageKey={imageKey} width="100%" height={isCompact ? 156 : 216} />}
+      {imageKey && (
+        <Illustration imageKey={imageKey} width="100%" height={isCompact ? 156 : 216 * scale} />
+      )}
       <AppText variant="title" align="center" role="heading">
         {title}
       </AppText>

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { colors, maxFontScales, radii } from '../../theme';
+import { colors, maxFontScales, radii, textVariants } from '../../theme';
 import { FormField } from './FormField';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 export function TextField({ label, hint, error, onChange, onLayout, ...inputProps }) {
+  const fontSize = textVariants.body.fontSize * useLayoutSize().scale;
   return (
     <FormField label={label} hint={hint} error={error} onLayout={onLayout}>
       <TextInput
@@ -14,6 +16,7 @@ export function TextField({ label, hint, error, onChange, onLayout, ...inputProp
         onChangeText={onChange}
         returnKeyType="done"
         maxFontSizeMultiplier={maxFontScales.parent}
+        style={{ fontSize }}
         outlineStyle={styles.outline}
         {...inputProps}
       />

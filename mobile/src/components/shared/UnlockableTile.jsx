@@ -4,7 +4,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
-import { Illustration } from './Illustration';
+import { Illustration, InlineIllustration } from './Illustration';
 import { Touchable } from './Touchable';
 
 export function UnlockableThumbnail({ item, size }) {
@@ -48,7 +48,7 @@ export function OutfitTile({
       )}
       <View style={styles.marker}>
         {isSelected && <CheckMark size={24} />}
-        {isLocked && <Illustration imageKey="icons/lock" size={26} />}
+        {isLocked && <InlineIllustration imageKey="icons/lock" size={26} />}
       </View>
     </Touchable>
   );

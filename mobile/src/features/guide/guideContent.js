@@ -80,7 +80,7 @@ export const GUIDE_NOTES = [
     tone: 'gold',
     title: 'Building up to two minutes',
     paragraphs: [
-      'On Auto, a session starts at one minute and grows with each level. To start at two minutes, set Brushing time in your child’s profile.',
+      'On Auto, brushing starts at one minute and grows with each level. To start at two minutes, set Brushing time in your child’s profile.',
     ],
   },
   {

@@ -20,6 +20,6 @@ export function describeEntitlement(entitlement, nowMs) {
   if (hasUnlimitedAccess(entitlement, nowMs)) {
     return entitlement.kind === 'lifetime' ? 'Yours for good' : 'Yearly plan';
   }
-  const trialText = `${formatCount(countFreeSessionsLeft(entitlement), 'free session')} left`;
+  const trialText = `${formatCount(countFreeSessionsLeft(entitlement), 'free brush', 'free brushes')} left`;
   return entitlement.kind === 'yearly' ? `Yearly plan ended, ${trialText}` : trialText;
 }

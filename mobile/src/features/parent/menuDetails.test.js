@@ -1,12 +1,12 @@
 import { describeChildren, describeEntitlement, describeReminders } from './menuDetails';
 
 test.each([
-  [{ kind: 'none', freeSessionsUsed: 4 }, '1 free session left'],
+  [{ kind: 'none', freeSessionsUsed: 4 }, '1 free brush left'],
   [{ kind: 'lifetime' }, 'Yours for good'],
   [{ kind: 'yearly', expiresAt: 1001 }, 'Yearly plan'],
   [
     { kind: 'yearly', expiresAt: 1000, freeSessionsUsed: 5 },
-    'Yearly plan ended, 0 free sessions left',
+    'Yearly plan ended, 0 free brushes left',
   ],
 ])('entitlement %j is described as "%s"', (entitlement, expected) => {
   expect(describeEntitlement(entitlement, 1000)).toBe(expected);

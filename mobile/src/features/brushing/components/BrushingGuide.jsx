@@ -20,7 +20,7 @@ export function BrushingGuide() {
       </View>
       <Row style={styles.footer}>
         <QuadrantCue />
-        <CountdownRing size={isTablet ? 112 : 80} />
+        <CountdownRing size={isTablet ? 124 : 80} />
       </Row>
     </View>
   );

@@ -18,7 +18,8 @@ function MirrorHint() {
   return (
     isFirstQuadrant && (
       <Tag
-        label="Parents: mirror is in Settings"
+        icon="cog"
+        label="Parents: allow mirror"
         color={colors.textSecondary}
         backgroundColor={colors.card}
         style={styles.hint}
@@ -56,7 +57,7 @@ export function CameraMirror({ child }) {
 
 const styles = StyleSheet.create({
   avatar: { position: 'absolute', bottom: spacing.xs },
-  hint: { position: 'absolute', top: 0, left: 0 },
+  hint: { position: 'absolute', top: 0, left: 0, maxWidth: '54%', paddingHorizontal: spacing.sm },
   // Extends past the left edge, which moves a centered face clear of the mouth diagram.
   cameraFrame: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '146%' },
   camera: { flex: 1 },

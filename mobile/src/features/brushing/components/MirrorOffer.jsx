@@ -3,10 +3,11 @@ import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/shared/Button';
 import { Dialog } from '../../../components/shared/Dialog';
-import { NightScreen } from '../../../components/shared/NightScreen';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { ignoreStorageError } from '../../../store/runWrite';
 import { updateSettings } from '../../../store/slices/settingsSlice';
+import { ScreenSurface } from '../../../components/shared/Screen';
+import { CoverIllustration } from '../../../components/shared/Illustration';
 
 export function MirrorOffer({ onAnswer }) {
   const navigation = useNavigation();
@@ -26,7 +27,8 @@ export function MirrorOffer({ onAnswer }) {
   }
 
   return (
-    <NightScreen>
+    <ScreenSurface>
+      <CoverIllustration imageKey="scenes/bathroom" />
       <Dialog
         isVisible={isFocused}
         onDismiss={() => navigation.goBack()}
@@ -35,8 +37,13 @@ export function MirrorOffer({ onAnswer }) {
         message="The front camera can show you while you brush. Nothing is recorded, saved or sent."
       >
         <Button label="Ask a grown-up" icon="human-male-child" onPress={openGate} />
-        <Button label="Brush without the mirror" variant="secondary" onPress={closeOffer} />
+        <Button
+          label="Brush without the mirror"
+          icon="play"
+          variant="secondary"
+          onPress={closeOffer}
+        />
       </Dialog>
-    </NightScreen>
+    </ScreenSurface>
   );
 }

@@ -1,27 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
-import { CoverIllustration } from '../../../components/shared/Illustration';
+import { Illustration } from '../../../components/shared/Illustration';
 import { getToothpasteAmount, needsAdultHelp } from '../../../domain/age';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { colors, spacing } from '../../../theme';
 
+const PICTURE_HEIGHT_FRACTION = 0.17;
+
 const TOOTHPASTE_TEXT = {
   smear: {
-    title: 'A tiny smear of paste',
-    detail: 'Like a grain of rice. Parents: pea-sized from the third birthday.',
+    title: 'A tiny smear',
+    detail: 'Rice-sized paste until the third birthday.',
   },
-  pea: { title: 'A pea of toothpaste', detail: 'Fluoride paste, on a soft brush.' },
+  pea: { title: 'Pea-sized paste', detail: 'Use fluoride paste and a soft brush.' },
 };
 
 function PreparationCard({ imageKey, title, detail }) {
+  const height = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   return (
     <Card style={styles.card}>
-      <View style={styles.picture}>
-        <CoverIllustration imageKey={imageKey} resizeMode="contain" />
-      </View>
-      <AppText variant="heading" align="center">
+      <Illustration imageKey={imageKey} width="100%" height={height} />
+      <AppText variant="label" align="center">
         {title}
       </AppText>
       <AppText variant="small" color={colors.textSecondary} align="center">
@@ -50,7 +51,6 @@ export function PreparationCards({ age }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flex: 1, justifyContent: 'center', gap: spacing.ms, marginBottom: spacing.sm },
-  card: { flex: 1, maxHeight: 440, padding: spacing.ms },
-  picture: { flex: 1, marginBottom: spacing.xs },
+  cards: { flexDirection: 'row', gap: spacing.sm },
+  card: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

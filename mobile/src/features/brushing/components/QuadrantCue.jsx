@@ -12,6 +12,7 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimerValue } from '../../../hooks/useTimerValue';
 import { colors, radii, shadows, spacing } from '../../../theme';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 const CUES = {
   'upper-left': { name: 'Top left', icon: 'arrow-top-left-thick' },
@@ -25,15 +26,16 @@ const SURFACE_HINTS = ['Little circles, outside', 'Now the inside', 'Now where y
 export function QuadrantCue() {
   const { name, icon } = CUES[QUADRANT_IDS[useTimerValue(getQuadrantIndex)]];
   const surfaceHint = SURFACE_HINTS[useTimerValue(getTargetBugIndex) % BUGS_PER_QUADRANT];
+  const { isTablet } = useLayoutSize();
   useAnnouncement(name);
 
   return (
     <PopIn key={name} initialScale={0.85} style={styles.cue}>
-      <Icon name={icon} size={32} color={colors.mintDark} />
+      <Icon name={icon} size={isTablet ? 48 : 36} color={colors.mintDark} />
       <View style={styles.text}>
-        <AppText variant="label">{name}</AppText>
+        <AppText variant={isTablet ? 'title' : 'heading'}>{name}</AppText>
         <AppText
-          variant="small"
+          variant={isTablet ? 'body' : 'small'}
           color={colors.textSecondary}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.ms,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radii.parentCard,
     backgroundColor: colors.card,
     ...shadows.card,

@@ -54,7 +54,7 @@ export function SessionControls({ timerStore, session, plan }) {
         message="We’ll keep your place for 5 minutes."
       >
         {resumeButton}
-        <Button label="Quit" variant="text" onPress={requestQuit} />
+        <Button label="Quit" icon="close" variant="text" onPress={requestQuit} />
       </Dialog>
       <Dialog
         isVisible={isPaused && isQuitRequested}
@@ -64,7 +64,12 @@ export function SessionControls({ timerStore, session, plan }) {
         message="Brush to the end for 3 stars and a sticker."
       >
         {resumeButton}
-        <Button label="Stop for now" variant="text" onPress={() => timerStore.sendEvent('quit')} />
+        <Button
+          label="Stop for now"
+          icon="stop"
+          variant="text"
+          onPress={() => timerStore.sendEvent('quit')}
+        />
       </Dialog>
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { Touchable } from '../../../components/shared/Touchable';
 import { CARE_STAR_COST } from '../../../domain/companionCare';
@@ -20,14 +20,14 @@ export function CareButton({ label, imageKey, refusal, onPress }) {
     >
       <Row style={[styles.face, refusal && styles.refusedFace]}>
         <View style={styles.plate}>
-          <Illustration imageKey={imageKey} size={48} />
+          <InlineIllustration imageKey={imageKey} size={48} />
         </View>
         <View style={styles.text}>
           <AppText variant="heading" color={textColor}>
             {label}
           </AppText>
           <Row gap={spacing.xs}>
-            {!refusal && <Illustration imageKey="icons/star" size={19} />}
+            {!refusal && <InlineIllustration imageKey="icons/star" size={19} />}
             <AppText variant="labelSmall" color={textColor}>
               {REFUSAL_LABELS[refusal] ?? CARE_STAR_COST}
             </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { ProgressBar } from '../../../components/shared/ProgressBar';
 import { Row } from '../../../components/shared/Row';
 import { METER_MAX } from '../../../domain/companion';
@@ -10,7 +10,7 @@ import { spacing } from '../../../theme';
 export function Meter({ label, imageKey, value, gradient }) {
   return (
     <Row style={styles.meter}>
-      <Illustration imageKey={imageKey} size={36} />
+      <InlineIllustration imageKey={imageKey} size={36} />
       <View style={styles.bar}>
         <AppText variant="labelSmall">{label}</AppText>
         <ProgressBar label={label} fraction={value / METER_MAX} gradient={gradient} height={16} />

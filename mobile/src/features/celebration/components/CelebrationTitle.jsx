@@ -11,12 +11,11 @@ export function getPraise(starCount, name) {
 
 /** Each new `text` pops in. */
 export function CelebrationTitle({ text }) {
-  const { isCompact, isTablet } = useLayoutSize();
-  const phoneVariant = isCompact ? 'title' : 'display';
+  const { isCompact } = useLayoutSize();
   return (
     <PopIn key={text}>
       <AppText
-        variant={isTablet ? 'hero' : phoneVariant}
+        variant={isCompact ? 'title' : 'display'}
         role="heading"
         color={colors.textOnDark}
         align="center"

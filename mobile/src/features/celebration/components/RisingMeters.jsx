@@ -50,7 +50,7 @@ export function RisingMeters({ outcome, record: { child, companion, starGoal }, 
       {session.completed && (
         <Meter
           picture={<Illustration imageKey="icons/heart" width={PICTURE_SIZE} height={40} />}
-          label={`${getAvatar(child.avatarId).name}’s happiness`}
+          label={`${getAvatar(child.avatarId).name}’s mood`}
           gain={moodGain}
           fraction={(companion.mood - moodGain * pendingFraction) / METER_MAX}
           gradient={MOOD_GRADIENT}

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/shared/AppText';
 import { Grid } from '../../../components/shared/Grid';
 import { Icon } from '../../../components/shared/Icon';
 import { Touchable } from '../../../components/shared/Touchable';
-import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+import { colors, radii, shadows, spacing } from '../../../theme';
 
 const NONZERO_DIGITS = [...'123456789'];
 
@@ -45,7 +45,8 @@ export function Keypad({ hasDigits, onDigit, onDelete, onSubmit }) {
 
 const styles = StyleSheet.create({
   key: {
-    minHeight: sizes.childTarget + spacing.xs,
+    paddingVertical: spacing.ms + 2,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.parentCard,

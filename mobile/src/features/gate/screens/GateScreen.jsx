@@ -79,7 +79,7 @@ export function GateScreen({ onPass }) {
 
 const styles = StyleSheet.create({
   content: { maxWidth: sizes.maxDialogWidth, justifyContent: 'center', gap: spacing.ms },
-  picture: { flexGrow: 1, minHeight: 96, maxHeight: 300 },
+  picture: { flexGrow: 1, minHeight: 96, maxHeight: 380 },
   equation: {
     flexDirection: 'row',
     flexWrap: 'wrap',

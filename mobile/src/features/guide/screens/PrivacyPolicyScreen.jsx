@@ -4,7 +4,7 @@ import { CONTACT_SECTION } from '../contactSection';
 // docs/privacy.md names the code and tests behind these statements. Change both together.
 const SUMMARY = {
   imageKey: 'spots/privacy',
-  title: 'Your child’s data stays on this phone',
+  title: 'Your child’s data stays on this device',
   message: 'No account, no ads, no analytics, no tracking.',
 };
 
@@ -13,8 +13,8 @@ const SECTIONS = [
     icon: 'cellphone-lock',
     title: 'What is saved here',
     paragraphs: [
-      'Each child’s name, birth year, buddy, topics, sessions, rewards, star goal and reminders. Also your settings, the free sessions used and the store’s proof of any purchase.',
-      'We never receive a profile, and Brushwood leaves its data out of cloud backups. Reminders are scheduled by the phone itself, and show your child’s name on its lock screen if you allow previews.',
+      'Each child’s name, birth year, buddy, topics, brushing history, rewards, star goal and reminders. Also your settings, the free brushes used and the store’s proof of any purchase.',
+      'We never receive a profile, and Brushwood leaves its data out of cloud backups. Reminders are scheduled by the device itself, and show your child’s name on its lock screen if you allow previews.',
     ],
   },
   {
@@ -50,7 +50,7 @@ const SECTIONS = [
     tone: 'gold',
     title: 'Changing or erasing it',
     paragraphs: [
-      'Review, edit or delete a profile under Children. Erase all data, under Settings, removes everything from this phone. So does uninstalling the app.',
+      'Review, edit or delete a profile under Children. Erase all data, under Settings, removes everything from this device. So does uninstalling the app.',
     ],
   },
   CONTACT_SECTION,

@@ -15,10 +15,10 @@ const SECTIONS = [
   {
     icon: 'lock-open-variant',
     tone: 'mint',
-    title: 'Free sessions and the unlock',
+    title: 'Free brushes and the unlock',
     paragraphs: [
-      `Your family’s first ${FREE_SESSION_COUNT} finished sessions are free. After that, a one-time purchase or a yearly plan gives every child on this phone unlimited sessions. Rewards that were already earned stay open either way.`,
-      'The price is shown before you buy, and is charged to your store account. Restore purchases brings it back on a phone with the same account. Apple or Google handles refunds.',
+      `Your family’s first ${FREE_SESSION_COUNT} finished brushes are free. After that, a one-time purchase or a yearly plan gives every child on this device unlimited brushing. Rewards that were already earned stay open either way.`,
+      'The price is shown before you buy, and is charged to your store account. Restore purchases brings it back on a device with the same account. Apple or Google handles refunds.',
     ],
   },
   {
@@ -35,14 +35,14 @@ const SECTIONS = [
     tone: 'gold',
     title: 'Not dental advice',
     paragraphs: [
-      'Brushwood encourages a habit. It can’t tell how well teeth were brushed, and it doesn’t replace a dentist. Stay with young children while they brush, and keep the phone away from water.',
+      'Brushwood encourages a habit. It can’t tell how well teeth were brushed, and it doesn’t replace a dentist. Stay with young children while they brush, and keep the device away from water.',
     ],
   },
   {
     icon: 'cellphone',
-    title: 'Progress lives on this phone',
+    title: 'Progress lives on this device',
     paragraphs: [
-      'We have no copy of it, so we can’t recover it if the phone is lost or the app is removed.',
+      'We have no copy of it, so we can’t recover it if the device is lost or the app is removed.',
       'The app is provided as is, as far as the law allows. Nothing here limits your rights as a consumer.',
     ],
   },

@@ -15,7 +15,7 @@ import { AwakeCompanion, SleepingCompanion } from '../components/HomeCompanion';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomeStarGoal } from '../components/HomeStarGoal';
 import { LevelProgress } from '../components/LevelProgress';
-import { SlotTicks } from '../components/SlotTicks';
+import { SlotTicks } from '../../../components/shared/SlotTicks';
 
 function getGreeting(name, { isAsleep, isSlotDone }) {
   if (isAsleep) {

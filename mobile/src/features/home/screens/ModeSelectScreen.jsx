@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/shared/Button';
 import { CoverCard } from '../../../components/shared/CoverCard';
-import { GradientHeader } from '../../../components/shared/GradientHeader';
 import { Grid } from '../../../components/shared/Grid';
-import { Screen } from '../../../components/shared/Screen';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { useStartBrushing } from '../../../hooks/useStartBrushing';
 import { useServices } from '../../../services/ServicesContext';
 import { selectActiveRecord } from '../../../store/slices/familySlice';
+import { SceneScreen } from '../../../components/shared/SceneScreen';
+import { CompanionHeader } from '../../../components/shared/CompanionHeader';
+import { getBackground } from '../../../catalog/unlockables';
 
 const MODE_CARDS = {
   story: {
@@ -32,9 +32,8 @@ const MODE_CARDS = {
 
 export function ModeSelectScreen({ navigation }) {
   const { audio } = useServices();
-  const { recentSessions } = useSelector(selectActiveRecord);
-  const { isCompact, isTablet } = useLayoutSize();
-  const isTallPhone = !isCompact && !isTablet;
+  const { child, recentSessions } = useSelector(selectActiveRecord);
+  const { isCompact } = useLayoutSize();
   const startBrushing = useStartBrushing();
   const [selectedMode, setSelectedMode] = useState(recentSessions.at(-1)?.mode ?? 'story');
   useSpokenPrompt('choose-mode');
@@ -50,14 +49,10 @@ export function ModeSelectScreen({ navigation }) {
 
   const { listRoute, actionLabel } = MODE_CARDS[selectedMode];
   return (
-    <Screen
-      header={
-        <GradientHeader
-          title="Pick your fun"
-          subtitle="What shall we do while we brush?"
-          onBack={navigation.goBack}
-        />
-      }
+    <SceneScreen
+      imageKey={`backgrounds/${child.backgroundId}`}
+      statusBarStyle={getBackground(child.backgroundId).statusBarStyle}
+      header={<CompanionHeader child={child} pose="wave" message="Pick your fun!" />}
       footer={
         <Button
           label={actionLabel}
@@ -66,14 +61,13 @@ export function ModeSelectScreen({ navigation }) {
           onPress={() => (listRoute ? navigation.navigate(listRoute) : startBrushing(selectedMode))}
         />
       }
-      contentStyle={styles.content}
     >
-      <Grid columnCount={isTallPhone ? 1 : 2} role="radiogroup">
+      <Grid columnCount={2} role="radiogroup" aria-label="Modes">
         {Object.entries(MODE_CARDS).map(([mode, { title, subtitle }]) => (
           <CoverCard
             key={mode}
             imageKey={`modes/${mode}`}
-            isHorizontal={isTallPhone}
+            aspectRatio={isCompact ? 3 / 2 : 4 / 3}
             title={title}
             subtitle={subtitle}
             isSelected={mode === selectedMode}
@@ -81,10 +75,6 @@ export function ModeSelectScreen({ navigation }) {
           />
         ))}
       </Grid>
-    </Screen>
+    </SceneScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});

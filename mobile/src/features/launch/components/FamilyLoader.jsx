@@ -22,7 +22,7 @@ export function FamilyLoader({ children }) {
     return (
       <RestartView
         title="Brushwood didn’t open"
-        message="This phone’s storage didn’t answer. Nothing has been erased."
+        message="We couldn’t read the saved profiles. Nothing has been erased."
         onRestart={() => setStatus('loading')}
       />
     );

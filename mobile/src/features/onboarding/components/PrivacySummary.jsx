@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { FREE_SESSION_COUNT } from '../../../domain/trial';
 import { colors, spacing } from '../../../theme';
@@ -11,7 +11,7 @@ const STATEMENTS = [
   {
     imageKey: 'icons/heart',
     title: 'No ads, tracking or account.',
-    detail: 'Everything stays on this phone.',
+    detail: 'Everything stays on this device.',
   },
   {
     imageKey: 'icons/lock',
@@ -20,8 +20,8 @@ const STATEMENTS = [
   },
   {
     imageKey: 'icons/star',
-    title: `The first ${FREE_SESSION_COUNT} sessions are free.`,
-    detail: 'Then unlock once, or yearly.',
+    title: `Brush ${FREE_SESSION_COUNT} times for free.`,
+    detail: 'Then pay once, or yearly.',
   },
 ];
 
@@ -30,7 +30,7 @@ export function PrivacySummary() {
     <Card style={styles.card}>
       {STATEMENTS.map(({ imageKey, title, detail }) => (
         <Row key={title} gap={spacing.ms}>
-          <Illustration imageKey={imageKey} size={36} />
+          <InlineIllustration imageKey={imageKey} size={36} />
           <AppText variant="small" color={colors.textSecondary} style={styles.text}>
             <AppText variant="smallBold">{title}</AppText>
             {`\n${detail}`}

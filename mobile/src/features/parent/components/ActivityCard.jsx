@@ -42,8 +42,11 @@ export function ActivityCard({ sessions, today }) {
       <SessionChart {...chartProps} />
       <DayDetail {...chartProps} />
       <View style={styles.statistics}>
-        <Statistic value={formatCount(weekSessionCount, 'session')} caption="in 7 days" />
-        <Statistic value={formatCount(monthSessionCount, 'session')} caption="in 30 days" />
+        <Statistic value={formatCount(weekSessionCount, 'brush', 'brushes')} caption="in 7 days" />
+        <Statistic
+          value={formatCount(monthSessionCount, 'brush', 'brushes')}
+          caption="in 30 days"
+        />
         {averageSec !== null && <Statistic value={formatDuration(averageSec)} caption="average" />}
       </View>
     </Card>

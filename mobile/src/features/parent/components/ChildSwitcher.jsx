@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   },
   selectedTab: { backgroundColor: colors.card },
   ringedTab: { backgroundColor: colors.mintLight },
-  name: { paddingHorizontal: spacing.sm },
+  name: { paddingLeft: spacing.xs, paddingRight: 6 },
 });

@@ -10,7 +10,7 @@ import { SummaryTiles } from './SummaryTiles';
 const TITLE_WIDTH = 104;
 const TITLE_ROW_FIXED_WIDTH = sizes.childTarget + 2 * (spacing.md + spacing.ms);
 const MIN_NAME_WIDTH = 68;
-const OWN_ROW_NAME_WIDTH = 96;
+const OWN_ROW_TAB_COUNT = 3;
 
 /** `spareWidth` is what remains of the title row after the title and every portrait. */
 function getNameDisplay(spareWidth) {
@@ -23,12 +23,13 @@ function getNameDisplay(spareWidth) {
 /** The switcher sits beside the title when it fits there, and on its own row otherwise. */
 export function DashboardHeader({ records, selectedChild, today, onSelectChild, onBack }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.child);
-  const { contentWidth } = useLayoutSize();
+  const { contentWidth, scale } = useLayoutSize();
   const spareWidth =
-    contentWidth -
+    contentWidth / scale -
     TITLE_ROW_FIXED_WIDTH -
     TITLE_WIDTH * fontScale -
     records.length * CHILD_TAB_WIDTH;
+  const ownRowNameWidth = (contentWidth - 2 * spacing.md) / OWN_ROW_TAB_COUNT - CHILD_TAB_WIDTH;
   const isInline = spareWidth >= 0;
   const nameDisplay = getNameDisplay(spareWidth);
   const switcher = selectedChild && (
@@ -36,7 +37,7 @@ export function DashboardHeader({ records, selectedChild, today, onSelectChild, 
       records={records}
       selectedChildId={selectedChild.id}
       nameDisplay={nameDisplay}
-      maxNameWidth={isInline ? spareWidth : OWN_ROW_NAME_WIDTH * fontScale}
+      maxNameWidth={isInline ? spareWidth : ownRowNameWidth * fontScale}
       onSelect={onSelectChild}
     />
   );

@@ -10,7 +10,7 @@ export function NoSessionsCard({ child }) {
       <StateView
         imageKey="spots/no-sessions"
         title="No brushing yet"
-        message={`${child.name}’s mornings and evenings will show up here after the first session.`}
+        message={`${child.name}’s mornings and evenings will show up here after the first brush.`}
       >
         <Button label="Brush together" variant="secondary" onPress={() => openHome(child.id)} />
       </StateView>

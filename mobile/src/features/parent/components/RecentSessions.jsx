@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSongSlideKey, SONGS } from '../../../catalog/songs';
 import { getStoryCoverKey, STORIES } from '../../../catalog/stories';
 import { AppText } from '../../../components/shared/AppText';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { MenuGroup } from '../../../components/shared/MenuGroup';
 import { MenuRow } from '../../../components/shared/MenuRow';
 import { formatClockTime, getClockTime } from '../../../domain/clockTime';
@@ -39,7 +39,13 @@ function SessionRow({ session, today, is24Hour }) {
   return (
     <MenuRow
       leading={
-        <Illustration imageKey={imageKey} size={48} resizeMode="cover" resizeMethod="resize" style={styles.thumbnail} />
+        <InlineIllustration
+          imageKey={imageKey}
+          size={48}
+          resizeMode="cover"
+          resizeMethod="resize"
+          style={styles.thumbnail}
+        />
       }
       title={title}
       detail={detail}
@@ -66,7 +72,7 @@ export function RecentSessions({ sessions, today }) {
   const is24Hour = useIs24HourClock();
   const newestSessions = sessions.slice(-ROW_COUNT).reverse();
   return (
-    <MenuGroup title="Recent sessions">
+    <MenuGroup title="Recent brushes">
       {newestSessions.map((session) => (
         <SessionRow key={session.id} session={session} today={today} is24Hour={is24Hour} />
       ))}

@@ -11,7 +11,8 @@ const AXIS_WIDTH = 44;
 const GRID_ROW_HEIGHT = 20;
 
 export function SessionChart({ days, today, selectedIndex, onSelect }) {
-  const plotHeight = useLayoutSize().isTablet ? 192 : 120;
+  const { isTablet, scale } = useLayoutSize();
+  const plotHeight = isTablet ? 192 : 120;
   const axisMinutes = listAxisMinutes(days);
   const heightPerMinute = plotHeight / axisMinutes.at(-1);
   return (
@@ -29,7 +30,7 @@ export function SessionChart({ days, today, selectedIndex, onSelect }) {
           <View style={styles.gridLine} />
         </Row>
       ))}
-      <View style={styles.bars}>
+      <View style={[styles.bars, { marginLeft: AXIS_WIDTH * scale }]}>
         {days.map((day, index) => (
           <ChartBar
             key={day.localDate}
@@ -53,5 +54,5 @@ const styles = StyleSheet.create({
     marginBottom: WEEKDAY_LABEL_HEIGHT - GRID_ROW_HEIGHT / 2,
   },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
-  bars: { flex: 1, flexDirection: 'row', marginLeft: AXIS_WIDTH },
+  bars: { flex: 1, flexDirection: 'row' },
 });

@@ -17,11 +17,11 @@ export function AvatarField({ level, value, onChange, ...fieldProps }) {
 
   return (
     <FormField
-      label="Animal friend"
+      label="Buddy"
       hint={lockedCount > 0 && `${lockedCount} more unlock with new levels.`}
       {...fieldProps}
     >
-      <ChoiceGrid minTileWidth={76} role="radiogroup">
+      <ChoiceGrid minTileWidth={76} role="radiogroup" aria-label="Buddy">
         {unlockedAvatars.map(({ id, name }) => (
           <ChoiceTile
             key={id}

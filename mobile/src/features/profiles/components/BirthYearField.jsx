@@ -5,12 +5,8 @@ import { listBirthYears } from '../../../domain/age';
 
 export function BirthYearField({ nowMs, savedBirthYear, value, onChange, ...fieldProps }) {
   return (
-    <FormField
-      label="Birth year"
-      hint="Sets the songs, toothpaste amount and brushing time."
-      {...fieldProps}
-    >
-      <ChoiceGrid minTileWidth={76} role="radiogroup">
+    <FormField label="Birth year" hint="Sets the songs, toothpaste and timer." {...fieldProps}>
+      <ChoiceGrid minTileWidth={76} role="radiogroup" aria-label="Birth year">
         {listBirthYears(nowMs, savedBirthYear).map((year) => (
           <ChoiceTile
             key={year}

@@ -30,7 +30,7 @@ export function DeleteChildButton({ childId, name, onDeleted }) {
         onDismiss={() => setIsConfirming(false)}
         imageKey="spots/erase"
         title={`Delete ${name}?`}
-        message="This removes the profile with its sessions, stars, stickers and reminders. It can’t be undone."
+        message="This removes the profile with its history, stars, stickers and reminders. It can’t be undone."
       >
         <Button label="Delete for good" variant="danger" onPress={confirmDeletion} />
         <Button label="Keep profile" variant="text" onPress={() => setIsConfirming(false)} />

@@ -20,7 +20,7 @@ export function DurationField({ level, birthYear, nowMs, value, onChange, ...fie
       hint={describeAutoDuration(level, birthYear, nowMs)}
       {...fieldProps}
     >
-      <ChoiceGrid minTileWidth={100} role="radiogroup">
+      <ChoiceGrid minTileWidth={100} role="radiogroup" aria-label="Brushing time">
         <ChoiceTile label="Auto" isSelected={value === null} onPress={() => onChange(null)} />
         {DURATIONS_SEC.map((durationSec) => (
           <ChoiceTile

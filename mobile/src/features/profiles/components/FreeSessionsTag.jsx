@@ -18,7 +18,7 @@ export function FreeSessionsTag() {
   return (
     <Tag
       icon="gift"
-      label={`${formatCount(freeSessionsLeft, 'free session')} left`}
+      label={`${formatCount(freeSessionsLeft, 'free brush', 'free brushes')} left`}
       backgroundColor={colors.card}
       style={styles.tag}
     />

@@ -4,56 +4,66 @@ import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/shared/AppText';
 import { ChildAvatar } from '../../../components/shared/Avatar';
-import { Illustration } from '../../../components/shared/Illustration';
+import {
+  CoverIllustration,
+  Illustration,
+  InlineIllustration,
+} from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
+import { SlotTicks } from '../../../components/shared/SlotTicks';
 import { Touchable } from '../../../components/shared/Touchable';
+import { listCompletedSlots } from '../../../domain/session';
 import { getDisplayedStreak } from '../../../domain/streak';
 import { selectToday } from '../../../store/slices/clockSlice';
 import { colors, radii, shadows, spacing } from '../../../theme';
 
-const TINTS = [colors.skyTint, colors.goldTint, colors.mintTint, colors.pinkTint];
-
-export function ProfileCard({ child, index, pictureSize, onPress }) {
-  const streakText = `${getDisplayedStreak(child, useSelector(selectToday))} day streak`;
+export function ProfileCard({ record: { child, recentSessions }, layout, onPress }) {
+  const layoutStyles = layout.isHorizontal ? horizontalStyles : verticalStyles;
+  const today = useSelector(selectToday);
   const isFocused = useIsFocused();
+  const streakText = `${getDisplayedStreak(child, today)} day streak`;
+  const completedSlots = listCompletedSlots(recentSessions, today);
   return (
-    <Touchable aria-label={`${child.name}, ${streakText}`} onPress={onPress} style={styles.card}>
-      <View
-        style={[
-          styles.picture,
-          { height: pictureSize, backgroundColor: TINTS[index % TINTS.length] },
-        ]}
-      >
-        <ChildAvatar child={child} size={pictureSize * 0.96} isAnimated={isFocused} />
+    <Touchable
+      aria-label={`${child.name}, ${streakText}`}
+      accessibilityHint={`Brushed today: ${[...new Set(completedSlots)].join(' and ') || 'not yet'}`}
+      onPress={onPress}
+      style={[styles.card, layoutStyles.card]}
+    >
+      <View style={styles.picture}>
+        <CoverIllustration imageKey={`backgrounds/${child.backgroundId}`} resizeMethod="resize" />
+        <ChildAvatar child={child} size={layout.pictureSize} isAnimated={isFocused} />
       </View>
-      <View style={styles.details}>
-        <AppText variant="heading" align="center" numberOfLines={2}>
+      <View style={layoutStyles.details}>
+        <AppText variant="heading" numberOfLines={2} style={layoutStyles.name}>
           {child.name}
         </AppText>
-        <Row gap={spacing.xs} style={styles.streak}>
-          <Illustration imageKey="icons/flame" size={20} />
+        <Row gap={spacing.xs}>
+          <InlineIllustration imageKey="icons/flame" size={20} />
           <AppText variant="small" color={colors.textSecondary}>
             {streakText}
           </AppText>
         </Row>
+        <View aria-hidden>
+          <SlotTicks completedSlots={completedSlots} hasLabels={false} />
+        </View>
       </View>
     </Touchable>
   );
 }
 
-export function UnreadableProfileCard({ pictureSize, onPress }) {
+export function UnreadableProfileCard({ layout, onPress }) {
+  const layoutStyles = layout.isHorizontal ? horizontalStyles : verticalStyles;
   return (
     <Touchable
       aria-label="This profile didn’t open. Ask a grown-up"
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, layoutStyles.card]}
     >
-      <Illustration imageKey="spots/recovery" width="100%" height={pictureSize} />
-      <View style={styles.details}>
-        <AppText variant="heading" align="center">
-          Didn’t open
-        </AppText>
-        <AppText variant="small" color={colors.textSecondary} align="center">
+      <Illustration imageKey="spots/recovery" size={layout.pictureSize} />
+      <View style={layoutStyles.details}>
+        <AppText variant="heading">Didn’t open</AppText>
+        <AppText variant="small" color={colors.textSecondary}>
           Ask a grown-up
         </AppText>
       </View>
@@ -64,22 +74,29 @@ export function UnreadableProfileCard({ pictureSize, onPress }) {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    padding: spacing.sm,
-    borderRadius: radii.sheet,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.card,
     backgroundColor: colors.card,
-    ...shadows.floating,
+    ...shadows.card,
   },
   picture: {
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    borderRadius: radii.card,
+    borderRadius: radii.card - spacing.xs,
     overflow: 'hidden',
   },
-  details: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  streak: { justifyContent: 'center' },
+});
+
+const horizontalStyles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.ms },
+  details: { flex: 1, gap: spacing.xs },
+  name: { textAlign: 'left' },
+});
+
+const verticalStyles = StyleSheet.create({
+  card: { paddingBottom: spacing.ms, gap: spacing.sm },
+  details: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  name: { marginVertical: 'auto', textAlign: 'center' },
 });

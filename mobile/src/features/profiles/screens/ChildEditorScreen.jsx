@@ -14,7 +14,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useSave } from '../../../hooks/useSave';
 import { useServices } from '../../../services/ServicesContext';
 import { selectNowMs } from '../../../store/slices/clockSlice';
-import { selectChildRecord } from '../../../store/slices/familySlice';
+import { selectChildRecord, selectChildRecords } from '../../../store/slices/familySlice';
 import { addChild, editChild } from '../../../store/thunks/childRecords';
 import { sizes } from '../../../theme';
 import { AvatarField } from '../components/AvatarField';
@@ -22,15 +22,24 @@ import { BirthYearField } from '../components/BirthYearField';
 import { DeleteChildButton } from '../components/DeleteChildButton';
 import { DurationField } from '../components/DurationField';
 import { TopicsField } from '../components/TopicsField';
+import { isUnlocked } from '../../../domain/unlocks';
 
 const DEFAULT_TOPIC_COUNT = 4;
-const NEW_PROFILE = {
-  name: '',
-  birthYear: null,
-  avatarId: AVATARS[0].id,
-  topicIds: CATEGORIES.slice(0, DEFAULT_TOPIC_COUNT).map(({ id }) => id),
-  durationOverrideSec: null,
-};
+
+/** The avatar differs from those of `siblingRecords`, so that a child who cannot read finds their card. */
+function createDefaultProfile(siblingRecords) {
+  const usedAvatarIds = siblingRecords.map(({ child }) => child.avatarId);
+  const unusedAvatar = AVATARS.find(
+    (avatar) => isUnlocked(avatar, 1) && !usedAvatarIds.includes(avatar.id),
+  );
+  return {
+    name: '',
+    birthYear: null,
+    avatarId: (unusedAvatar ?? AVATARS[0]).id,
+    topicIds: CATEGORIES.slice(0, DEFAULT_TOPIC_COUNT).map(({ id }) => id),
+    durationOverrideSec: null,
+  };
+}
 
 /** Edits the child `route.params.childId`, or adds a child when there is no such param. */
 export function ChildEditorScreen({ navigation, route }) {
@@ -43,10 +52,15 @@ export function ChildEditorScreen({ navigation, route }) {
     () => selectChildRecord(store.getState(), route.params?.childId)?.child,
   );
   const [childId] = useState(() => savedChild?.id ?? random.createId());
+  const [initialProfile] = useState(() =>
+    savedChild
+      ? getChildProfile(savedChild)
+      : createDefaultProfile(selectChildRecords(store.getState())),
+  );
   const isSavedRef = useRef(false);
   const { values, hasChanges, scrollRef, getFieldProps, validateValues } = useForm(
     childProfileSchema,
-    savedChild ? getChildProfile(savedChild) : NEW_PROFILE,
+    initialProfile,
   );
   const level = savedChild?.level ?? 1;
 

@@ -1,16 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../../components/shared/AppText';
 import { Button } from '../../../components/shared/Button';
-import { Card } from '../../../components/shared/Card';
-import { Grid } from '../../../components/shared/Grid';
 import { IconButton } from '../../../components/shared/IconButton';
-import { CoverIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
-import { Screen } from '../../../components/shared/Screen';
 import { StateView } from '../../../components/shared/StateView';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import {
   childSelected,
@@ -20,19 +15,16 @@ import {
 import { spacing } from '../../../theme';
 import { FreeSessionsTag } from '../components/FreeSessionsTag';
 import { ProfileCard, UnreadableProfileCard } from '../components/ProfileCard';
-
-const SINGLE_CARD_WIDTH_FRACTION = 0.72;
-const GRID_CARD_WIDTH_FRACTION = 0.44;
+import { SceneScreen } from '../../../components/shared/SceneScreen';
+import { useProfileLayout } from '../hooks/useProfileLayout';
+import { Grid } from '../../../components/shared/Grid';
 
 export function ProfilePickerScreen({ navigation }) {
   const dispatch = useDispatch();
   const records = useSelector(selectChildRecords);
   const unreadableChildIds = useSelector(selectUnreadableChildIds);
-  const { contentWidth } = useLayoutSize();
   const profileCount = records.length + unreadableChildIds.length;
-  const isSingle = profileCount === 1;
-  const pictureSize =
-    contentWidth * (isSingle ? SINGLE_CARD_WIDTH_FRACTION : GRID_CARD_WIDTH_FRACTION);
+  const layout = useProfileLayout(profileCount);
   useSpokenPrompt(records.length > 0 ? 'who-is-brushing' : null);
 
   function openHome(childId) {
@@ -44,65 +36,65 @@ export function ProfilePickerScreen({ navigation }) {
     navigation.navigate('Parent', { screen, params });
   }
 
+  const addButtonProps =
+    profileCount === 0
+      ? { label: 'Add first child', size: 'large' }
+      : { label: 'Add a child', icon: 'plus', variant: 'secondary' };
+
   return (
-    <Screen statusBarStyle="dark" background={<CoverIllustration imageKey="scenes/village" />}>
-      <Row>
-        <AppText variant="title" role="heading" style={styles.title}>
-          Who’s brushing?
-        </AppText>
-        <IconButton
-          icon="cog"
-          label="Parent area"
-          variant="solid"
-          onPress={() => navigation.navigate('Parent')}
+    <SceneScreen
+      imageKey="scenes/village"
+      statusBarStyle="dark"
+      header={
+        <Row style={styles.header}>
+          <FreeSessionsTag />
+          <IconButton
+            icon="cog"
+            label="Parent area"
+            variant="solid"
+            onPress={() => navigation.navigate('Parent')}
+            style={styles.parentButton}
+          />
+        </Row>
+      }
+      footer={<Button {...addButtonProps} onPress={() => openParentScreen('ChildEditor')} />}
+    >
+      {profileCount === 0 ? (
+        <StateView
+          imageKey="spots/no-children"
+          title="Nobody’s here yet"
+          message="Add a child, and pick a brushing buddy."
         />
-      </Row>
-      <View style={styles.profiles}>
-        {profileCount === 0 ? (
-          <Card>
-            <StateView
-              imageKey="spots/no-children"
-              title="Nobody’s here yet"
-              message="Add a child, and pick an animal friend to brush with."
-            >
-              <Button
-                label="Add first child"
-                size="large"
-                onPress={() => openParentScreen('ChildEditor')}
-              />
-            </StateView>
-          </Card>
-        ) : (
-          <Grid
-            columnCount={isSingle ? 1 : 2}
-            style={[styles.grid, isSingle && { width: pictureSize, alignSelf: 'center' }]}
-          >
-            {records.map(({ child }, index) => (
+      ) : (
+        <>
+          <AppText variant="title" role="heading" align="center">
+            Who’s brushing?
+          </AppText>
+          <Grid columnCount={layout.columnCount} style={styles.grid}>
+            {records.map((record) => (
               <ProfileCard
-                key={child.id}
-                child={child}
-                index={index}
-                pictureSize={pictureSize}
-                onPress={() => openHome(child.id)}
+                key={record.child.id}
+                record={record}
+                layout={layout}
+                onPress={() => openHome(record.child.id)}
               />
             ))}
             {unreadableChildIds.map((childId) => (
               <UnreadableProfileCard
                 key={childId}
-                pictureSize={pictureSize}
+                layout={layout}
                 onPress={() => openParentScreen('ProfileRecovery', { childId })}
               />
             ))}
           </Grid>
-        )}
-      </View>
-      <FreeSessionsTag />
-    </Screen>
+        </>
+      )}
+    </SceneScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingLeft: spacing.sm },
-  profiles: { flexGrow: 1, justifyContent: 'center' },
+  header: { paddingBottom: spacing.sm },
   grid: { justifyContent: 'center' },
+  parentButton: { marginLeft: 'auto' },
 });

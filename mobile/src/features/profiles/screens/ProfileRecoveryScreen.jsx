@@ -34,7 +34,7 @@ export function ProfileRecoveryScreen({ navigation, route }) {
         <StateView
           imageKey="spots/recovery"
           title={hasRetried ? 'It still didn’t open' : 'This profile didn’t open'}
-          message="Its data is damaged, or was saved by a newer Brushwood. It is kept untouched. Update the app or restart the phone, then try again."
+          message="It’s damaged or needs a newer Brushwood. Nothing was erased. Update the app, then try again."
         >
           <Button label="Try again" icon="refresh" onPress={retryLoad} />
           <DeleteChildButton childId={childId} name="this profile" onDeleted={navigation.goBack} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BADGES, STICKERS } from '../../../catalog/rewards';
 import { AppText } from '../../../components/shared/AppText';
 import { Card } from '../../../components/shared/Card';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { colors, spacing } from '../../../theme';
 
@@ -27,7 +27,7 @@ export function BenefitList() {
     <Card variant="parent" style={styles.card}>
       {BENEFITS.map(({ imageKey, title, detail }) => (
         <Row key={imageKey} gap={spacing.ms} accessible>
-          <Illustration imageKey={imageKey} size={40} />
+          <InlineIllustration imageKey={imageKey} size={40} />
           <View style={styles.text}>
             <AppText variant="bodyBold" color={colors.textOnDark}>
               {title}

@@ -6,6 +6,7 @@ import { Row } from '../../../components/shared/Row';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, maxFontScales, radii, sizes } from '../../../theme';
 import { describePlan } from '../planText';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 const STATUS_TEXTS = {
   waiting: 'Waiting for the store…',
@@ -15,6 +16,7 @@ const STATUS_TEXTS = {
 /** It does not scroll, so its text keeps the smaller scale limit. `product` is undefined while loading. */
 export function CheckoutButton({ product, checkout }) {
   const plan = product && describePlan(product);
+  const minHeight = sizes.childTarget * useLayoutSize().scale;
   useAnnouncement(STATUS_TEXTS[checkout.outcome]);
   return (
     <MaxFontScaleContext value={maxFontScales.child}>
@@ -25,7 +27,7 @@ export function CheckoutButton({ product, checkout }) {
           onPress={() => checkout.purchaseProduct(product.productId)}
         />
       ) : (
-        <Row accessible aria-busy style={styles.progress}>
+        <Row accessible aria-busy style={[styles.progress, { minHeight }]}>
           <ActivityIndicator color={colors.gold} />
           <AppText variant="label" color={colors.textOnDark}>
             {plan ? STATUS_TEXTS.waiting : 'Getting prices…'}
@@ -47,9 +49,8 @@ export function CheckoutButton({ product, checkout }) {
 
 const styles = StyleSheet.create({
   progress: {
-    minHeight: sizes.childTarget,
     justifyContent: 'center',
-    borderRadius: radii.sheet,
+    borderRadius: radii.pill,
     backgroundColor: colors.glass,
   },
 });

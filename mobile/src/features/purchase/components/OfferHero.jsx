@@ -20,19 +20,14 @@ function getSubtitle(lapseReason, expiresAt) {
 }
 
 export function OfferHero() {
-  const { isCompact, isTablet, contentWidth } = useLayoutSize();
+  const { isCompact, contentWidth } = useLayoutSize();
   const lapseReason = useSelector(selectLapseReason);
   const { expiresAt } = useSelector(selectEntitlement);
   return (
     <>
       <CoverFan height={contentWidth * (isCompact ? 0.3 : 0.36)} />
       <View>
-        <AppText
-          variant={isTablet ? 'display' : 'title'}
-          color={colors.textOnDark}
-          align="center"
-          role="heading"
-        >
+        <AppText variant="title" color={colors.textOnDark} align="center" role="heading">
           Unlock all of Brushwood
         </AppText>
         <AppText color={lapseReason ? colors.gold : colors.primaryTint} align="center">

@@ -13,7 +13,7 @@ export function TrialMeter({ textColor, trackColor = colors.border }) {
   return (
     <View style={styles.meter}>
       <AppText variant="smallBold" color={textColor} maxFontSizeMultiplier={maxFontScales.child}>
-        {freeSessionsLeft} of {FREE_SESSION_COUNT} free sessions left
+        {freeSessionsLeft} of {FREE_SESSION_COUNT} free brushes left
       </AppText>
       <Row gap={spacing.xs}>
         {createRange(1, FREE_SESSION_COUNT).map((sessionNumber) => (

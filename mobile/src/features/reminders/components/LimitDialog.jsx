@@ -9,7 +9,7 @@ export function LimitDialog({ isVisible, onDismiss }) {
       onDismiss={onDismiss}
       imageKey="spots/reminders"
       title="Too many reminders"
-      message={`Brushwood can schedule ${MAX_NOTIFICATION_COUNT} alerts on one phone. An everyday reminder uses one, and any other uses one for each of its days. Turn one off, or set it to every day.`}
+      message={`Brushwood can schedule ${MAX_NOTIFICATION_COUNT} alerts. To make room, turn a reminder off, or set it to every day so that it counts as one.`}
     >
       <Button label="OK" onPress={onDismiss} />
     </Dialog>

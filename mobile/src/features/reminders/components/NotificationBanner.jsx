@@ -33,7 +33,7 @@ export function NotificationBanner({ hasReminders }) {
       <WarningBanner
         icon="bell-alert"
         title="Reminders may not appear"
-        message="They are saved, but this phone didn’t schedule them."
+        message="They are saved, but this device didn’t schedule them."
         actionLabel="Try again"
         onAction={() => dispatch(reconcileNotifications())}
       />

@@ -13,8 +13,8 @@ export function ReminderPairOffer({ childName, times, onAccept }) {
         text={`Start with ${times}. You can change both later.`}
       />
       <Button
-        label="Add morning and bedtime"
-        aria-label={`Add morning and bedtime for ${childName}`}
+        label="Add morning and evening"
+        aria-label={`Add morning and evening for ${childName}`}
         onPress={onAccept}
       />
     </View>

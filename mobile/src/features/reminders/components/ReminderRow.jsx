@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { MenuRow } from '../../../components/shared/MenuRow';
 import { Toggle } from '../../../components/shared/Toggle';
 import { formatClockTime } from '../../../domain/clockTime';
@@ -19,7 +19,7 @@ export function ReminderRow({ reminder, childName, is24Hour, onEdit, onToggle })
   return (
     <MenuRow
       leading={
-        <Illustration
+        <InlineIllustration
           imageKey={SLOT_IMAGE_KEYS[getSlotOfHour(reminder.hour)]}
           size={40}
           style={!(reminder.enabled && isPermitted) && styles.inactiveImage}

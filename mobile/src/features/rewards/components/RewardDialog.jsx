@@ -10,12 +10,12 @@ import { colors, spacing } from '../../../theme';
 
 /** The detail view of a sticker or badge. It speaks `promptId` when it opens. */
 export function RewardDialog({ title, message, promptId, renderPicture, onClose, children }) {
-  const { isCompact } = useLayoutSize();
+  const { isCompact, scale } = useLayoutSize();
   useSpokenPrompt(promptId);
   return (
     <DialogFrame onDismiss={onClose}>
       <View style={styles.content}>
-        <PopIn delayMs={80}>{renderPicture(isCompact ? 184 : 240)}</PopIn>
+        <PopIn delayMs={80}>{renderPicture(isCompact ? 184 : 240 * scale)}</PopIn>
         <View>
           <AppText variant="title" role="heading" align="center">
             {title}

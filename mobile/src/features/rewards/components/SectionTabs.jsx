@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { Touchable } from '../../../components/shared/Touchable';
 import { colors, radii, sizes, spacing } from '../../../theme';
@@ -22,7 +22,7 @@ export function SectionTabs({ sections, selectedSection, onSelect }) {
             onPress={() => onSelect(section)}
             style={[styles.tab, { flexDirection }, isSelected && styles.selectedTab]}
           >
-            <Illustration imageKey={section.imageKey} size={30} />
+            <InlineIllustration imageKey={section.imageKey} size={30} />
             <AppText variant="labelSmall" color={isSelected ? colors.primary : colors.textOnDark}>
               {section.label}
             </AppText>

@@ -14,13 +14,15 @@ const GEMS_AND_EDGE_HEIGHT = 28;
 
 /** Returns the album's dimensions. They are computed, so that the list can jump to an unmounted set. */
 export function useAlbumLayout() {
-  const { contentWidth, isTablet } = useLayoutSize();
+  const { contentWidth, isTablet, scale } = useLayoutSize();
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.child);
   const phoneColumnCount = useIsTextLarge() ? 2 : 3;
   const columnCount = isTablet ? 4 : phoneColumnCount;
   const tileWidth = Math.floor((contentWidth - 2 * spacing.md + TILE_GAP) / columnCount) - TILE_GAP;
   const artSize = Math.round(tileWidth * ART_FRACTION);
-  const nameHeight = Math.ceil(NAME_LINE_COUNT * textVariants.tileName.lineHeight * fontScale);
+  const nameHeight = Math.ceil(
+    NAME_LINE_COUNT * textVariants.tileName.lineHeight * fontScale * scale,
+  );
   const tileHeight = artSize + nameHeight + GEMS_AND_EDGE_HEIGHT;
   return {
     artSize,

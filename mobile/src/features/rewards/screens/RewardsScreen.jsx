@@ -10,6 +10,7 @@ import { BadgeWall } from '../components/badges/BadgeWall';
 import { DressUp } from '../components/dressUp/DressUp';
 import { SectionTabs } from '../components/SectionTabs';
 import { StickerAlbum } from '../components/stickers/StickerAlbum';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 const SECTIONS = [
   { id: 'stickers', label: 'Stickers', imageKey: 'stickers/toadstool', Content: StickerAlbum },
@@ -20,11 +21,13 @@ const SECTIONS = [
 export function RewardsScreen() {
   const record = useSelector(selectActiveRecord);
   const [section, setSection] = useState(SECTIONS[0]);
+  // A short screen omits the title row, which would leave Dress up one row of options.
+  const title = useLayoutSize().isCompact ? null : 'Rewards';
   const isEmptyAlbum = section.id === 'stickers' && record.stickers.length === 0;
   useSpokenPrompt(isEmptyAlbum ? 'reward-album-empty' : `reward-tab-${section.id}`);
   return (
     <ScreenSurface>
-      <GradientHeader title="Rewards" trailing={<StarCounter starCount={record.child.stars} />}>
+      <GradientHeader title={title} trailing={<StarCounter starCount={record.child.stars} />}>
         <SectionTabs sections={SECTIONS} selectedSection={section} onSelect={setSection} />
       </GradientHeader>
       <section.Content record={record} />

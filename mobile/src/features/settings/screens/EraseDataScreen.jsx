@@ -65,7 +65,7 @@ export function EraseDataScreen({ navigation }) {
         <IllustratedText
           imageKey="spots/erase"
           title="This can’t be undone"
-          text="It removes every profile, with its sessions, stars, stickers and reminders."
+          text="It removes every profile, with its history, stars, stickers and reminders."
         />
         <MenuRow
           icon="restore"

@@ -20,7 +20,7 @@ export function SongCard({
         <>
           <IconButton
             icon={isPreviewing ? 'stop' : 'music-note'}
-            variant="solid"
+            variant="inset"
             label={isPreviewing ? 'Stop preview' : `Preview ${song.title}`}
             onPress={isPreviewing ? onStopPreview : onStartPreview}
           />

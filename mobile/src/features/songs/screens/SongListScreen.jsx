@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button } from '../../../components/shared/Button';
 import { GradientHeader } from '../../../components/shared/GradientHeader';
 import { Grid } from '../../../components/shared/Grid';
 import { Screen } from '../../../components/shared/Screen';
@@ -15,6 +14,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { selectNowMs } from '../../../store/slices/clockSlice';
 import { selectActiveRecord } from '../../../store/slices/familySlice';
 import { SongCard } from '../components/SongCard';
+import { StartBar } from '../../../components/shared/StartBar';
+import { getSong, getSongSlideKey } from '../../../catalog/songs';
 
 export function SongListScreen({ navigation }) {
   const { audio } = useServices();
@@ -25,6 +26,7 @@ export function SongListScreen({ navigation }) {
   const [songs] = useState(() => sortByLeastRecent(listSongsForAge(age), heardIds.sing));
   const [selectedId, setSelectedId] = useState(songs[0].id);
   const [previewId, setPreviewId] = useState(null);
+  const selectedSong = getSong(selectedId);
   useSpokenPrompt('choose-song');
   useEffect(() => navigation.addListener('blur', () => setPreviewId(null)), [navigation]);
 
@@ -49,15 +51,14 @@ export function SongListScreen({ navigation }) {
         />
       }
       footer={
-        <Button
-          label="Start"
-          icon="play"
-          size="large"
-          onPress={() => startBrushing('sing', selectedId)}
+        <StartBar
+          imageKey={getSongSlideKey(selectedSong, 1)}
+          title={selectedSong.title}
+          onStart={() => startBrushing('sing', selectedId)}
         />
       }
     >
-      <Grid columnCount={isTablet ? 3 : 2} role="radiogroup">
+      <Grid columnCount={isTablet ? 3 : 2} role="radiogroup" aria-label="Songs">
         {songs.map((song) => (
           <SongCard
             key={song.id}

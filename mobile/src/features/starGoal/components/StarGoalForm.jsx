@@ -54,7 +54,7 @@ export function StarGoalForm({ child, goal, header, onSaved }) {
     >
       <TextField label="Treat" hint="Pick one below, or use your own words." {...titleField} />
       <FormField label="Picture">
-        <ChoiceGrid minTileWidth={80} role="radiogroup">
+        <ChoiceGrid minTileWidth={80} role="radiogroup" aria-label="Picture">
           {TREATS.map((treat) => (
             <ChoiceTile
               key={treat.id}
@@ -67,7 +67,7 @@ export function StarGoalForm({ child, goal, header, onSaved }) {
         </ChoiceGrid>
       </FormField>
       <FormField label="Stars to fill the jar" hint="Days are for brushing twice a day.">
-        <ChoiceGrid minTileWidth={100} role="radiogroup">
+        <ChoiceGrid minTileWidth={100} role="radiogroup" aria-label="Stars to fill the jar">
           {TARGET_OPTIONS.map((starCount) => (
             <ChoiceTile
               key={starCount}

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/shared/AppText';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { PopIn } from '../../../components/shared/PopIn';
 import { colors, spacing } from '../../../theme';
 
 export function EndTitle() {
-  const sparkle = <Illustration imageKey="icons/sparkle" size={32} />;
+  const sparkle = <InlineIllustration imageKey="icons/sparkle" size={32} />;
   return (
     <PopIn style={styles.row}>
       {sparkle}

@@ -1,7 +1,7 @@
 import { getStoryCoverKey } from '../../../catalog/stories';
 import { CoverCard } from '../../../components/shared/CoverCard';
 import { IconButton } from '../../../components/shared/IconButton';
-import { Illustration } from '../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../components/shared/Illustration';
 import { Row } from '../../../components/shared/Row';
 import { Tag } from '../../../components/shared/Tag';
 
@@ -16,7 +16,7 @@ export function StoryCard({ story, suggestionLabel, isHeard, isSelected, onSelec
       label={`${story.title}, ${story.lesson}, ${isHeard ? 'heard' : 'new'}`}
       tag={
         <Row>
-          {isHeard && <Illustration imageKey="icons/star" size={36} />}
+          {isHeard && <InlineIllustration imageKey="icons/star" size={36} />}
           {suggestionLabel && <Tag label={suggestionLabel} />}
         </Row>
       }
@@ -24,7 +24,7 @@ export function StoryCard({ story, suggestionLabel, isHeard, isSelected, onSelec
         isHeard && (
           <IconButton
             icon="book-open-page-variant"
-            variant="solid"
+            variant="inset"
             label={`Read ${story.title} as a bedtime book`}
             onPress={onOpenBook}
           />

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { STORIES } from '../../../catalog/stories';
-import { Button } from '../../../components/shared/Button';
+import { getStory, getStoryCoverKey, STORIES } from '../../../catalog/stories';
 import { GradientHeader } from '../../../components/shared/GradientHeader';
 import { Grid } from '../../../components/shared/Grid';
 import { IconButton } from '../../../components/shared/IconButton';
@@ -17,6 +16,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { selectNowMs } from '../../../store/slices/clockSlice';
 import { selectActiveRecord } from '../../../store/slices/familySlice';
 import { StoryCard } from '../components/StoryCard';
+import { StartBar } from '../../../components/shared/StartBar';
+import { spacing } from '../../../theme';
 
 const SUGGESTION_LABELS = { morning: 'Today’s pick', evening: 'Tonight’s pick' };
 
@@ -28,6 +29,7 @@ export function StoryListScreen({ navigation }) {
   const startBrushing = useStartBrushing();
   const [suggestedStory] = useState(() => sortByLeastRecent(STORIES, heardIds)[0]);
   const [selectedId, setSelectedId] = useState(suggestedStory.id);
+  const selectedStory = getStory(selectedId);
   useSpokenPrompt('choose-story');
 
   function selectStory(storyId) {
@@ -62,22 +64,25 @@ export function StoryListScreen({ navigation }) {
         />
       }
       footer={
-        <Button
-          label="Start"
-          icon="play"
-          size="large"
-          onPress={() => startBrushing('story', selectedId)}
+        <StartBar
+          imageKey={getStoryCoverKey(selectedStory)}
+          title={selectedStory.title}
+          onStart={() => startBrushing('story', selectedId)}
         />
       }
     >
-      <View>
+      <View role="radiogroup" aria-label="Stories" style={styles.list}>
         <StoryCard {...getCardProps(suggestedStory)} suggestionLabel={SUGGESTION_LABELS[slot]} />
+        <Grid columnCount={isTablet ? 3 : 2}>
+          {STORIES.filter((story) => story !== suggestedStory).map((story) => (
+            <StoryCard key={story.id} {...getCardProps(story)} />
+          ))}
+        </Grid>
       </View>
-      <Grid columnCount={isTablet ? 3 : 2}>
-        {STORIES.filter((story) => story !== suggestedStory).map((story) => (
-          <StoryCard key={story.id} {...getCardProps(story)} />
-        ))}
-      </Grid>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.ms },
+});

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/shared/AppText';
 import { Card } from '../../../../components/shared/Card';
-import { Illustration } from '../../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../../components/shared/Illustration';
 import { PopIn } from '../../../../components/shared/PopIn';
 import { formatDuration } from '../../../../domain/duration';
 import { colors, spacing } from '../../../../theme';
@@ -14,7 +14,7 @@ function NewDurationCard({ plannedSec }) {
   return (
     <PopIn delayMs={600}>
       <Card accessible style={styles.card}>
-        <Illustration imageKey="stickers/sand-timer" size={84} />
+        <InlineIllustration imageKey="stickers/sand-timer" size={84} />
         <View style={styles.duration}>
           <AppText variant="label">Now we brush for</AppText>
           <AppText variant="hero" color={colors.primary}>

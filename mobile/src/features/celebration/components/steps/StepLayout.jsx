@@ -6,6 +6,7 @@ import { PopIn } from '../../../../components/shared/PopIn';
 import { colors, sizes, spacing } from '../../../../theme';
 import { CelebrationTitle } from '../CelebrationTitle';
 import { Confetti } from '../effects/Confetti';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 
 const ART_FRACTION = 0.82;
 
@@ -16,8 +17,10 @@ const ART_FRACTION = 0.82;
 export function StepLayout({ title, hasConfetti = false, renderStage, children }) {
   const [stage, setStage] = useState({ y: 0, width: 0, height: 0 });
   const artSize = ART_FRACTION * Math.min(stage.width, stage.height);
+  // The top padding clears the step dots and the Skip button.
+  const paddingTop = sizes.childTarget * useLayoutSize().scale + spacing.sm;
   return (
-    <View style={styles.step}>
+    <View style={[styles.step, { paddingTop }]}>
       <CelebrationTitle text={title} />
       <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>
         {hasConfetti && <Confetti />}
@@ -45,8 +48,7 @@ export function StepCaption({ name, detail }) {
 }
 
 const styles = StyleSheet.create({
-  // The top padding clears the step dots and the Skip button.
-  step: { flex: 1, gap: spacing.ms, paddingTop: sizes.childTarget + spacing.sm },
+  step: { flex: 1, gap: spacing.ms },
   stage: { flex: 1 },
   stageContent: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   caption: { minHeight: '20%', gap: spacing.xs },

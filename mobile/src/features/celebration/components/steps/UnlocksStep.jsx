@@ -42,7 +42,7 @@ export function UnlocksStep({ step: { items, itemStartsMs }, record: { child }, 
         </>
       )}
     >
-      <Grid role="radiogroup" columnCount={4} gap={spacing.sm}>
+      <Grid role="radiogroup" aria-label="New things" columnCount={4} gap={spacing.sm}>
         {items.map((item, index) => (
           <PopIn key={item.id} delayMs={itemStartsMs[index]} initialScale={0.2}>
             <UnlockableTile

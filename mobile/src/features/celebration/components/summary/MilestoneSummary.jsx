@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/shared/AppText';
-import { Illustration } from '../../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../../components/shared/Illustration';
 import { Row } from '../../../../components/shared/Row';
 import { Touchable } from '../../../../components/shared/Touchable';
 import { colors, radii, sizes, spacing } from '../../../../theme';
@@ -29,7 +29,7 @@ export function MilestoneSummary({ steps, onReplay }) {
             onPress={() => onReplay(step)}
             style={styles.milestone}
           >
-            <Illustration imageKey={imageKey} size={46} />
+            <InlineIllustration imageKey={imageKey} size={46} />
             <View style={styles.details}>
               <AppText variant="small" color={colors.goldDark}>
                 {kind}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText } from '../../../../components/shared/AppText';
-import { Illustration } from '../../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../../components/shared/Illustration';
 import { ProgressBar } from '../../../../components/shared/ProgressBar';
 import { Row } from '../../../../components/shared/Row';
 import { getNextGoal } from '../../../../domain/nextGoal';
@@ -14,7 +14,7 @@ export function NextGoal({ record }) {
   const goal = getNextGoal(record, useSelector(selectToday));
   return (
     <Row style={styles.row}>
-      <Illustration imageKey={goal.imageKey} size={42} />
+      <InlineIllustration imageKey={goal.imageKey} size={42} />
       <View style={styles.details}>
         <Row>
           <AppText variant="labelSmall" numberOfLines={2} style={styles.title}>

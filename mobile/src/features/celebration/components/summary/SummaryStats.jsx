@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/shared/AppText';
 import { Card } from '../../../../components/shared/Card';
-import { Illustration } from '../../../../components/shared/Illustration';
+import { InlineIllustration } from '../../../../components/shared/Illustration';
 import { Row } from '../../../../components/shared/Row';
 import { formatDuration } from '../../../../domain/duration';
 import { formatCount } from '../../../../domain/text';
@@ -26,7 +26,7 @@ function listStats({ session, starCount, moodGain }, child) {
   return [
     starStat,
     { imageKey: 'icons/flame', value: child.currentStreak, label: 'day streak' },
-    { imageKey: 'icons/heart', value: moodGain > 0 ? `+${moodGain}` : '100%', label: 'happiness' },
+    { imageKey: 'icons/heart', value: moodGain > 0 ? `+${moodGain}` : '100%', label: 'mood' },
   ];
 }
 
@@ -42,7 +42,7 @@ export function SummaryStats({ outcome, child }) {
           style={[styles.stat, { paddingVertical }]}
         >
           <Row gap={spacing.xs}>
-            <Illustration imageKey={imageKey} size={24} />
+            <InlineIllustration imageKey={imageKey} size={24} />
             <AppText variant="heading">{value}</AppText>
           </Row>
           <AppText variant="small" color={colors.textSecondary}>

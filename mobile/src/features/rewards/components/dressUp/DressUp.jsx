@@ -32,6 +32,6 @@ export function DressUp({ record: { child } }) {
 }
 
 const styles = StyleSheet.create({
-  fixedContent: { gap: spacing.sm, paddingTop: spacing.ms },
-  options: { paddingTop: spacing.ms },
+  fixedContent: { gap: spacing.sm, paddingTop: spacing.ms, paddingBottom: spacing.xs },
+  options: { paddingTop: spacing.sm },
 });

@@ -13,7 +13,7 @@ import { colors } from '../../../../theme';
 export function OutfitOptions({ child, slot }) {
   const { audio } = useServices();
   const { wearItem, removeCosmetic } = useOutfit(child.id);
-  const { isTablet } = useLayoutSize();
+  const { isTablet, scale } = useLayoutSize();
   const items = UNLOCKABLES.filter((item) => (item.slot ?? item.kind) === slot.id);
 
   function selectItem(item) {
@@ -26,13 +26,15 @@ export function OutfitOptions({ child, slot }) {
   }
 
   return (
-    <ChoiceGrid role="radiogroup" aria-label={slot.label} minTileWidth={isTablet ? 128 : 80}>
+    <ChoiceGrid role="radiogroup" aria-label={slot.label} minTileWidth={isTablet ? 104 : 80}>
       {items[0].kind === 'cosmetic' && (
         <OutfitTile
           aria-label="None"
           caption="None"
           isSelected={!items.some((item) => isEquipped(child, item))}
-          renderPicture={(size) => <Icon name="cancel" size={size} color={colors.outline} />}
+          renderPicture={(size) => (
+            <Icon name="cancel" size={size / scale} color={colors.outline} />
+          )}
           onPress={() => removeCosmetic(slot.id)}
         />
       )}

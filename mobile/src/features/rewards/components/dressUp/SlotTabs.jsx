@@ -5,19 +5,21 @@ import { Row } from '../../../../components/shared/Row';
 import { Touchable } from '../../../../components/shared/Touchable';
 import { UnlockableThumbnail } from '../../../../components/shared/UnlockableTile';
 import { useServices } from '../../../../services/ServicesContext';
-import { colors, radii, shadows, sizes } from '../../../../theme';
+import { colors, radii, shadows, spacing } from '../../../../theme';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 
 /** An `id` is a cosmetic's slot, or the kind of any other unlockable. */
 export const OUTFIT_SLOTS = [
   { id: 'hat', label: 'Hats', coverItemId: 'wizard-hat' },
   { id: 'glasses', label: 'Glasses', coverItemId: 'heart-glasses' },
   { id: 'neck', label: 'Scarves and bows', coverItemId: 'bow-tie' },
-  { id: 'avatar', label: 'Animal friends', coverItemId: 'bear' },
+  { id: 'avatar', label: 'Buddies', coverItemId: 'bear' },
   { id: 'background', label: 'Places', coverItemId: 'seaside' },
 ];
 
 export function SlotTabs({ selectedSlot, onSelect }) {
   const { audio } = useServices();
+  const { scale } = useLayoutSize();
 
   function selectSlot(slot) {
     audio.playEffect('select');
@@ -35,7 +37,7 @@ export function SlotTabs({ selectedSlot, onSelect }) {
           onPress={() => selectSlot(slot)}
           style={[styles.tab, slot === selectedSlot && styles.selectedTab]}
         >
-          <UnlockableThumbnail item={getUnlockable(slot.coverItemId)} size={40} />
+          <UnlockableThumbnail item={getUnlockable(slot.coverItemId)} size={42 * scale} />
         </Touchable>
       ))}
     </Row>
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    height: sizes.childTarget,
+    paddingVertical: spacing.xs,
     borderRadius: radii.parentCard,
     borderWidth: 3,
     borderColor: colors.transparent,
