@@ -36,7 +36,7 @@ pages:
         minDurationSec: 90
   - picture: Hazel the hedgehog and the star tumble head over heels down the mountain in a trail of sparkles, toward the cabbage patch.
     sentences:
-      - text: She could not.
+      - text: She could not do it herself.
       - text: Down the mountain they rolled.
         effect: whoosh
       - text: They passed every rock she had just climbed.
@@ -67,13 +67,13 @@ pages:
         minDurationSec: 120
   - picture: On the mountaintop, Dottie the duck stands on Fern the deer, and Hazel the hedgehog stands on Dottie, lifting the brightening star into the night sky.
     sentences:
-      - text: Together, they lifted the star into the sky.
-        effect: twinkle
-      - text: They stacked themselves up, three friends high.
+      - text: Up on the mountain, they stood three friends high.
         minDurationSec: 75
       - text: “I’m glad the prickly one is on top.”
         speaker: duck
         minDurationSec: 90
+      - text: Together, they lifted the star into the sky.
+        effect: twinkle
   - picture: The star beams in the sky among its family, with Hazel the hedgehog dangling happily from its lowest point. Just below, Fern the deer and Dottie the duck hold out their arms to catch her.
     sentences:
       - text: The whole sky lit up to say hello.

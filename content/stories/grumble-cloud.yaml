@@ -9,9 +9,9 @@ pages:
     sentences:
       - text: Bruno had the best sand castle on the beach.
       - text: It had five towers and a guest room.
-        minDurationSec: 120
-      - text: One little crab had already started packing.
         minDurationSec: 75
+      - text: One little crab had already started packing.
+        minDurationSec: 120
   - picture: A wave slides away from a soggy lump of sand with a crooked flag. Bruno the bear stands stiff and frowning, with a tiny gray cloud over his head.
     sentences:
       - text: Then a wave sat on it.
@@ -57,7 +57,7 @@ pages:
         minDurationSec: 90
   - picture: Bruno the bear and Ripple the otter blow long, slow breaths up at the cloud. It has shrunk to a small white puff, and the sun is coming out.
     sentences:
-      - text: “That’s okay. Let’s take some big, slow breaths.”
+      - text: “It’s all right to be mad. Let’s take some slow breaths.”
         speaker: otter
       - text: The cloud got smaller and smaller.
         effect: wind
@@ -75,7 +75,7 @@ pages:
     sentences:
       - text: One tower fell. The crab got a tiny cloud.
         effect: bump
-      - text: It began stomping all of its feet.
+      - text: The little crab stomped all of its feet.
         minDurationSec: 90
       - text: For a crab, that takes a while.
         minDurationSec: 105

@@ -25,7 +25,7 @@ pages:
         minDurationSec: 75
   - picture: Clover the rabbit dives behind a fallen log with her lantern and finds little Milo the mouse already hiding there.
     sentences:
-      - text: She ran to hide, but Milo was already there.
+      - text: She found a place to hide, but Milo was in it.
         effect: whoosh
       - text: “Excuse me, but you’re sitting on me.”
         speaker: mouse
@@ -43,7 +43,7 @@ pages:
         minDurationSec: 75
       - text: Clover pulled on her long ears and thought.
         minDurationSec: 120
-      - text: “Then there must be two monsters!”
+      - text: “That means there are two monsters!”
         speaker: mouse
   - picture: Clover the rabbit has set her lantern on the log. Worried but kind, she takes the hand of Milo the mouse, who has a tear on his cheek.
     sentences:
@@ -53,7 +53,7 @@ pages:
       - text: Milo began to cry. Clover was just as scared.
       - text: Her knees were scared. Her nose was scared.
         minDurationSec: 105
-      - text: But she set down her lantern and took his hand.
+      - text: But she put down her lantern and took his hand.
       - text: “Come on. We can be scared together.”
         speaker: rabbit
         minDurationSec: 75
@@ -76,9 +76,9 @@ pages:
         minDurationSec: 105
   - picture: Clover the rabbit hangs her lantern by the round door of her cozy stump house while Milo the mouse yawns. Their two shadows sleep side by side on its wall.
     sentences:
-      - text: So all four went home together.
-      - text: Fireflies led the way to her stump house.
+      - text: The fireflies lit up the path to her door.
         minDurationSec: 120
+      - text: So all four went home together.
       - text: Two of them were too tall to come in.
         minDurationSec: 90
       - text: Clover left the light on for the monsters.

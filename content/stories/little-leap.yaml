@@ -53,7 +53,7 @@ pages:
       - text: “Nobody expects a rock to jump.”
         speaker: frog
         minDurationSec: 105
-      - text: Pip almost gave up, until a goldfish tickled his feet.
+      - text: He almost gave up, until a goldfish tickled his feet.
       - text: “Hey, I can kick!”
         speaker: frog
   - picture: Pip the frog splashes down just short of the big lily pad, grinning, with one hand almost touching its edge. The goldfish leaps for joy.

@@ -52,22 +52,22 @@ pages:
         speaker: penguin
       - text: A ball of snow, with feet below.
         minDurationSec: 75
-      - text: His frozen beak could hardly speak.
+      - text: His icy beak could hardly speak.
         minDurationSec: 105
   - picture: Willow the cat and Dottie the duck, still shivering, wrap the whole long scarf around a surprised Pebble the penguin in the swirling snow.
     sentences:
       - text: His friends came running through the storm.
         effect: wind
-      - text: They wrapped him up all nice and warm.
-      - text: “You dropped this, friend. We found the end.”
+      - text: They wrapped him up till he was warm.
+      - text: “We found one end, and then our friend!”
         speaker: duck
         minDurationSec: 120
       - text: But they were blue, and freezing, too.
         minDurationSec: 90
   - picture: Close up, Pebble the penguin smiles and holds out an end of his scarf on each side, one for Willow the cat and one for Dottie the duck.
     sentences:
-      - text: He saw them shiver. Then he knew.
-      - text: “There’s plenty here for both of you!”
+      - text: He saw them shiver, and he knew.
+      - text: “I have enough for both of you!”
         speaker: penguin
       - text: “It’s long, you see. It’s made for three.”
         speaker: penguin
@@ -80,5 +80,5 @@ pages:
         minDurationSec: 105
       - text: The sun sank low across the snow.
         minDurationSec: 120
-      - text: How cozy everybody felt!
+      - text: How nice and cozy they all felt!
       - text: Except the snowman. He would melt.

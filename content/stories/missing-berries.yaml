@@ -17,7 +17,7 @@ pages:
         effect: knock
   - picture: Olive the owl stands grandly in the kitchen doorway in a detective’s hat, holding up a magnifying glass and hiding her other wing behind her back. Poppy the panda shows her the empty basket.
     sentences:
-      - text: In came Detective Olive, with one wing behind her back.
+      - text: Detective Olive arrived, with one wing behind her back.
       - text: “But I have not called you yet!”
         speaker: panda
         minDurationSec: 75
@@ -40,17 +40,17 @@ pages:
         speaker: owl
       - text: His hands were blue. His chin was blue.
         minDurationSec: 90
-      - text: “No. I have always been blue.”
+      - text: “Not me. I was always this blue.”
         speaker: raccoon
       - text: “I come from a very blue family.”
         speaker: raccoon
         minDurationSec: 120
   - picture: Close up, Ziggy the raccoon holds his tummy with a blue paw and sadly owns up to Poppy the panda. His speech bubble holds three blueberries.
     sentences:
-      - text: But the lie made his stomach feel heavy.
+      - text: But telling a lie made his stomach feel heavy.
       - text: It felt like he had swallowed a boot.
         minDurationSec: 105
-      - text: “I ate three. I’m sorry.”
+      - text: “I took three. I’m sorry.”
         speaker: raccoon
   - picture: Poppy the panda puts an arm around Ziggy the raccoon and puzzles over the big empty basket. Olive the owl edges toward the door, looking nervous, with one wing behind her back.
     sentences:
@@ -68,14 +68,14 @@ pages:
       - text: But if Ziggy could say it, so could she.
         minDurationSec: 90
       - text: Slowly, Olive held out one blue wing.
-      - text: “I ate seventeen. I’m sorry. Case closed.”
+      - text: “I took seventeen. I’m sorry. Case closed.”
         speaker: owl
       - text: “Wow. She really is a good detective.”
         speaker: raccoon
         minDurationSec: 75
   - picture: Out among the berry bushes, Poppy the panda, Olive the owl and Ziggy the raccoon laugh around a blueberry pie, all three with blue mouths. The basket beside them is full again.
     sentences:
-      - text: They picked some more, and the pie turned everyone blue.
+      - text: They picked new berries, and the pie turned everyone blue.
         effect: twinkle
       - text: “Who took the last piece? I did!”
         speaker: panda

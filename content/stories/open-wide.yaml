@@ -37,7 +37,7 @@ pages:
       - text: “Look, I will go first. One, two!”
         speaker: beaver
         minDurationSec: 90
-      - text: But Sunny politely shook his head.
+      - text: The little lion politely shook his head.
       - text: He could feel another roar coming.
         minDurationSec: 105
   - picture: Sunny the lion leans over and whispers behind his paw; his speech bubble shows him roaring. Doctor Timber the beaver listens kindly and takes hold of the arm of the chair.

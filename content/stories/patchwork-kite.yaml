@@ -7,7 +7,7 @@ theme: meadow
 pages:
   - picture: In a field of tulips near a windmill, Willow the cat hands her yellow kite to Juniper the fox and raises a warning paw. Her speech bubble shows a crossed-out kite, and a colorful checked blanket lies on the grass.
     sentences:
-      - text: Willow the cat had a new yellow kite.
+      - text: Willow loved her new yellow kite.
       - text: She had made it all by herself.
         minDurationSec: 105
       - text: “Hold this, Juniper. But no flying.”
@@ -19,7 +19,7 @@ pages:
       - text: But the wind was absolutely perfect.
         minDurationSec: 90
         effect: wind
-      - text: So Juniper did just a little flying.
+      - text: Of course, Juniper did just a little flying.
         effect: whoosh
       - text: It was wonderful for about six seconds.
         minDurationSec: 75
@@ -27,8 +27,8 @@ pages:
         effect: bump
   - picture: Juniper the fox holds up the torn kite and grins nervously through the big hole in its middle. Willow the cat stares in shock.
     sentences:
-      - text: Juniper knew what to say, but the word got stuck.
-      - text: “Good news! Your kite has a window!”
+      - text: The fox knew what to say, but the word was stuck.
+      - text: “Good news! Now it has a window!”
         speaker: fox
       - text: “And anyway, the windmill started it.”
         speaker: fox
@@ -59,7 +59,7 @@ pages:
         speaker: fox
       - text: It was a small word, once it was out.
         minDurationSec: 105
-      - text: “I’m still sad. But you can stay.”
+      - text: “I’m still sad, but you can stay.”
         speaker: cat
   - picture: Juniper the fox snips squares from her checked blanket while Willow the cat sews them over the hole in the yellow kite.
     sentences:
@@ -78,5 +78,5 @@ pages:
         minDurationSec: 105
       - text: A spot of sunshine danced on the grass.
         minDurationSec: 120
-      - text: “I left one little window. I like it.”
+      - text: “I kept one tiny window. I like it.”
         speaker: cat

@@ -7,7 +7,7 @@ theme: garden
 pages:
   - picture: In a sunny garden with a brick wall, Biscuit the dog points firmly at a big striped seed in a little hole. A watering can stands beside him.
     sentences:
-      - text: A dog named Biscuit planted a seed in the garden.
+      - text: One morning, Biscuit planted a seed in the garden.
       - text: He picked a sunny spot next to the wall.
         minDurationSec: 120
       - text: “Sit. Stay. Now be a flower!”
@@ -16,7 +16,7 @@ pages:
         minDurationSec: 90
   - picture: Close up, Biscuit the dog holds the dug-up seed to his muddy face and stares at it eagerly. Dirt is still flying behind him.
     sentences:
-      - text: He waited three whole seconds.
+      - text: The puppy waited for three whole seconds.
       - text: Then he dug it up.
         effect: rustle
       - text: “Excuse me. Are you a flower yet?”
@@ -44,7 +44,7 @@ pages:
         minDurationSec: 120
   - picture: Biscuit the dog sits on his paws in the rain, looking determined, beside a tiny green sprout. Moss the turtle holds a big leaf over him, and a snail creeps by.
     sentences:
-      - text: So the little dog stayed, in sun and wind and rain.
+      - text: So the puppy stayed, in sun and wind and rain.
         effect: wind
       - text: His paws wanted to dig. He sat on them.
       - text: He even stayed when a squirrel went by.
@@ -55,7 +55,7 @@ pages:
     sentences:
       - text: One leaf came up, and then another.
         minDurationSec: 120
-      - text: Weeks later, there was one little white bud.
+      - text: Weeks later, one white bud appeared.
       - text: His tail wagged, but the rest of him stayed.
         minDurationSec: 90
   - picture: Under an orange sunset, Biscuit the dog sits peacefully on the wall beside the closed bud while Moss the turtle yawns.
@@ -66,15 +66,15 @@ pages:
       - text: “This is slow, and I am a turtle.”
         speaker: turtle
         minDurationSec: 75
-      - text: “Take your time. I’ll stay.”
+      - text: “That’s okay. I’ll stay.”
         speaker: dog
   - picture: Under a full moon, a huge white moonflower glows wide open on the garden wall. Biscuit the dog pats one of its leaves, beaming, and Moss the turtle looks on in wonder.
     sentences:
-      - text: Under the full moon, the moonflower finally opened.
+      - text: Then the full moon rose, and the flower opened.
         effect: twinkle
       - text: It was even bigger than his dinner bowl.
         minDurationSec: 90
       - text: It smelled better than his favorite sock.
         minDurationSec: 105
-      - text: “Good seed! Now, roll over.”
+      - text: “Good flower! Now, roll over.”
         speaker: dog

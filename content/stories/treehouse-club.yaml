@@ -19,7 +19,7 @@ pages:
       - text: Then along came an elephant named Mabel.
       - text: She had brought cookies, just in case.
         minDurationSec: 75
-      - text: “Am I everyone?”
+      - text: “Does everyone mean me?”
         speaker: elephant
       - text: Maple looked at the tiny little door.
         minDurationSec: 105
@@ -58,12 +58,12 @@ pages:
       - text: “Are we the Almost Everyone Club now?”
         speaker: hedgehog
         minDurationSec: 90
-      - text: Maple stared down for a long, long time.
+      - text: For a long, long time, Maple looked down.
       - text: “She’s not too big. Our club is too small!”
         speaker: squirrel
   - picture: On the ground, Maple the squirrel, Milo the mouse and Hazel the hedgehog look up hopefully and offer their flag. Mabel the elephant bends toward them, beginning to smile.
     sentences:
-      - text: So they climbed down and asked to join her club.
+      - text: They all came down and asked to join her club.
       - text: She looked them over from top to bottom.
         minDurationSec: 75
       - text: There was not very far to look.
@@ -76,5 +76,5 @@ pages:
         minDurationSec: 90
       - text: Mabel told her joke, and it was new!
         minDurationSec: 120
-      - text: And in the leaf pile, everyone fit.
+      - text: And everyone fit in the pile of leaves.
         effect: rustle
