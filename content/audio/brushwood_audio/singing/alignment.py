@@ -10,7 +10,7 @@ from brushwood_audio.dsp.signals import FRAME_RATE, FloatArray, IntArray
 from brushwood_audio.singing.articulation import detach_words
 from brushwood_audio.singing.score import Phrase, Score
 from brushwood_audio.speech.festival import analyze_text
-from brushwood_audio.speech.phones import Phone
+from brushwood_audio.speech.phones import SONORANTS, Phone
 from brushwood_audio.speech.timestamps import Line, create_line
 
 CONSONANT_STRETCH = 1.4
@@ -18,6 +18,10 @@ MIN_CONSONANT_SECONDS = 0.05
 # The consonants that follow a vowel take at most this fraction of its note.
 MAX_CONSONANT_FRACTION = 0.65
 MAX_ONSET_SECONDS = 0.17
+# A stretched flap splits its word: "little" is recognized as "lead to all".
+FLAP_SECONDS = 0.03
+# After a longer vowel, the stop or fricative that ends a line is recognized as another word.
+MAX_CLOSED_FINAL_VOWEL_SECONDS = 0.22
 PADDING_SECONDS = 0.1
 # Festival inserts a pause at punctuation, which would interrupt the melody.
 INNER_PUNCTUATION_PATTERN = re.compile(r"[.,!?;:](?=.*\w)")
@@ -59,6 +63,7 @@ def align_phones(phones: list[Phone], note_durations: FloatArray) -> FloatArray:
         [max(phone.duration * CONSONANT_STRETCH, MIN_CONSONANT_SECONDS) for phone in phones]
     )
     durations[[0, -1]] = PADDING_SECONDS
+    durations[_find_flap_indices(phones)] = FLAP_SECONDS
     vowel_indices = [index for index, phone in enumerate(phones) if phone.is_vowel]
     onset = slice(1, vowel_indices[0])
     durations[onset] = _limit_total(durations[onset], MAX_ONSET_SECONDS)
@@ -69,8 +74,25 @@ def align_phones(phones: list[Phone], note_durations: FloatArray) -> FloatArray:
             durations[consonants], MAX_CONSONANT_FRACTION * note_duration
         )
         durations[vowel_index] = note_duration - durations[consonants].sum()
+    final_index = vowel_indices[-1]
+    if any(phone.name not in SONORANTS for phone in phones[final_index:-1]):
+        durations[final_index] = min(durations[final_index], MAX_CLOSED_FINAL_VOWEL_SECONDS)
     boundaries = np.cumsum([0, *durations])
     return np.asarray(boundaries - boundaries[vowel_indices[0]])
+
+
+def _find_flap_indices(phones: list[Phone]) -> list[int]:
+    """Find each t or d that American English flaps, as in "little" and "get up"."""
+    neighborhoods = zip(phones, phones[1:], phones[2:], strict=False)
+    return [
+        index
+        for index, (previous, phone, following) in enumerate(neighborhoods, 1)
+        if phone.name in ("t", "d")
+        and (previous.is_vowel or previous.name == "r")
+        and previous.token_index == phone.token_index
+        and following.is_vowel
+        and not (following.is_stressed and following.token_index == phone.token_index)
+    ]
 
 
 def _limit_total(durations: FloatArray, max_seconds: float) -> FloatArray:

@@ -13,9 +13,9 @@ from brushwood_audio.dsp.signals import (
 from brushwood_audio.speech.phones import Phone
 
 # A sustained vowel inside a line is recognized as two syllables; a detached one is not.
-MIN_DETACHED_VOWEL_FRAMES = round(0.19 * FRAME_RATE)
+MIN_DETACHED_VOWEL_FRAMES = round(0.15 * FRAME_RATE)
 MIN_GAP_FRAMES = round(0.04 * FRAME_RATE)
-MAX_GAP_FRAMES = round(0.16 * FRAME_RATE)
+MAX_GAP_FRAMES = round(0.3 * FRAME_RATE)
 
 LEVELING_EXPONENT = 0.7
 LEVELING_GAIN_RANGE = (0.4, 2.5)

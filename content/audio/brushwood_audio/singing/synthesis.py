@@ -8,10 +8,9 @@ from brushwood_audio.dsp.signals import FRAME_RATE, FloatArray, IntArray, apply_
 from brushwood_audio.singing.articulation import level_vowels
 from brushwood_audio.singing.contour import compute_contour
 from brushwood_audio.speech.carrier import generate_with_carrier
-from brushwood_audio.speech.phones import VOWELS, Phone
+from brushwood_audio.speech.phones import SONORANTS, Phone
 from brushwood_audio.speech.vocoder import synthesize_waveform
 
-SONORANTS = VOWELS | {"l", "m", "n", "ng", "r", "w", "y"}
 # hts_engine smears longer vowels, so compute_time_warp extends them instead.
 MAX_VOWEL_SECONDS = 0.3
 # The steady part of a vowel, as fractions of its length. A diphthong glides after it.

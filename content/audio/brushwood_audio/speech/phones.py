@@ -7,6 +7,7 @@ VOWELS = frozenset(
     ["aa", "ae", "ah", "ao", "aw", "ax", "ay", "eh", "er", "ey", "ih", "iy", "ow", "oy", "uh", "uw"]
 )
 CONSONANTS = frozenset([*"bdfgklmnprstvwyz", "ch", "dh", "hh", "jh", "ng", "sh", "th", "zh"])
+SONORANTS = VOWELS | {"l", "m", "n", "ng", "r", "w", "y"}
 
 
 @dataclass(frozen=True)

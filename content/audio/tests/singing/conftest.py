@@ -21,19 +21,19 @@ SONG_FIELDS = {
 
 @pytest.fixture
 def create_song():
-    def create(lyric="Brush your teeth", melody="CE G . .", chords="C | C | F G", **fields):
+    def build_song(lyric="Brush your teeth", melody="CE G . .", chords="C | C | F G", **fields):
         section = {"chords": chords, "melody": ["<c . . .>", f"{melody} | . . . ."]}
         content = {"lyrics": {"chorus": [lyric]}, "sections": {"chorus": section}}
         return Song.model_validate(SONG_FIELDS | content | fields)
 
-    return create
+    return build_song
 
 
 @pytest.fixture
 def create_phones():
     """Build an utterance from one string of phone names per word; each phone lasts 0.1 s."""
 
-    def create(*words):
+    def build_phones(*words):
         pause = Phone("pau", None, False, False, 0.1, "")
         phones = [
             Phone(name, token_index, True, True, 0.1, "")
@@ -42,4 +42,4 @@ def create_phones():
         ]
         return [pause, *phones, pause]
 
-    return create
+    return build_phones

@@ -9,7 +9,7 @@ from brushwood_audio.singing.score import compile_score
 def arrange_groove(create_song):
     """Arrange two sections of three bars, at one beat per second."""
 
-    def arrange(groove, **fields):
+    def arrange_song(groove, **fields):
         song = create_song(
             form="chorus chorus",
             tempo=60,
@@ -20,7 +20,7 @@ def arrange_groove(create_song):
         )
         return arrange_score(compile_score(song))
 
-    return arrange
+    return arrange_song
 
 
 def test_two_bar_pattern_restarts_with_each_section(arrange_groove):

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 from scipy import signal
 
-from brushwood_audio.dsp.signals import SAMPLE_RATE
+from brushwood_audio.dsp.signals import FRAME_SIZE, SAMPLE_RATE
 from brushwood_audio.singing.contour import compute_contour
 from brushwood_audio.singing.measurement import TRACKER_SAMPLE_RATE, measure_pitch_errors
 from brushwood_audio.singing.mixing import duck_backing, render_song
@@ -27,6 +27,11 @@ def test_time_warp_keeps_the_speed_of_a_vowel_attack_and_release(create_phones):
     assert positions[[10, 16, 101, 110]] == pytest.approx([10, 16, 21, 30])
 
 
+def measure_ducking_db(lines, frequency_hz, start_sample, end_sample):
+    tone = np.sin(2 * np.pi * frequency_hz * np.arange(120 * SAMPLE_RATE) / SAMPLE_RATE)
+    return 20 * np.log10(duck_backing(tone, lines)[start_sample:end_sample].max())
+
+
 @pytest.mark.parametrize(
     ("frequency_hz", "start_seconds", "expected_db"), [(3000, 3, -10), (3000, 6, 0), (80, 3, 0)]
 )
@@ -34,9 +39,17 @@ def test_ducking_attenuates_only_the_voice_band_during_a_line(
     create_song, frequency_hz, start_seconds, expected_db
 ):
     lines = plan_song("songs/test", create_song()).lines
-    tone = np.sin(2 * np.pi * frequency_hz * np.arange(120 * SAMPLE_RATE) / SAMPLE_RATE)
-    excerpt = duck_backing(tone, lines)[start_seconds * SAMPLE_RATE :][: SAMPLE_RATE // 2]
-    assert 20 * np.log10(excerpt.max()) == pytest.approx(expected_db, abs=0.5)
+    start_sample = start_seconds * SAMPLE_RATE
+    gain_db = measure_ducking_db(lines, frequency_hz, start_sample, start_sample + SAMPLE_RATE // 2)
+    assert gain_db == pytest.approx(expected_db, abs=0.5)
+
+
+def test_ducking_reaches_18_db_during_a_consonant(create_song):
+    lines = plan_song("songs/test", create_song()).lines
+    start_sample, end_sample = lines[0].boundaries[-3:-1] * FRAME_SIZE
+    center_sample = (start_sample + end_sample) // 2
+    gain_db = measure_ducking_db(lines, 3000, center_sample, center_sample + FRAME_SIZE)
+    assert gain_db == pytest.approx(-18, abs=0.5)
 
 
 def test_rendered_mix_has_a_median_pitch_error_under_20_cents(create_song):

@@ -14,7 +14,7 @@ from brushwood_audio.singing.validation import find_timing_violations
         ({"melody": "DE G . ."}, "line 'Brush your teeth', note 1: non-chord tone"),
         ({"melody": "CE g . ."}, "line 'Brush your teeth', note 3: pitch 76 is outside 55 to 67"),
         ({"lyric": "Banana"}, "line 'Banana', note 1: unstressed syllable on a strong beat"),
-        ({"tempo": 101}, "line 'Brush your teeth' ends at 60845 ms, expected 54500 to 60000 ms"),
+        ({"tempo": 101}, "line 'Brush your teeth' ends at 60695 ms, expected 54500 to 60000 ms"),
         ({"form": "chorus"}, "form lasts 7.50 s (3 bars), expected 120 s"),
         ({"form": "chorus " * 16}, "slide 2 does not appear before 60 s"),
         ({"melody": "CE H . ."}, "section chorus: unknown note 'H'"),
