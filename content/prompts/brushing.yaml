@@ -6,8 +6,6 @@ home-goodnight: Good night. Sweet dreams.
 choose-mode: What shall we do while we brush?
 choose-story: Story time! Pick a story.
 choose-song: Sing along! Pick a song.
-mode-story: Story time!
-mode-sing: Sing along!
 mode-facts: Fun facts!
 mode-fun: Jokes and riddles!
 mirror-offer: Do you want a magic mirror? Ask a grown-up.

@@ -14,7 +14,7 @@ from brushwood_audio.measurement.alignment import measure_timestamp_errors
 from brushwood_audio.measurement.references import load_story_lines
 from brushwood_audio.pipeline.assets import get_asset_path
 from brushwood_audio.pipeline.catalogs import read_catalog
-from brushwood_audio.pipeline.sources import list_sources, load_source
+from brushwood_audio.pipeline.sources import list_sources, load_entries, load_source
 from brushwood_audio.stories.source import Story
 
 STORY_IDS = [path.stem for path in list_sources("stories")]
@@ -25,12 +25,6 @@ def read_duration_ms(key):
     data = get_asset_path(key).read_bytes()
     time_scale, duration = struct.unpack_from(">II", data, data.index(b"mvhd") + 16)
     return 1000 * duration / time_scale
-
-
-def load_entries(directory_name, model):
-    return [
-        entry for path in list_sources(directory_name) for entry in load_source(path, list[model])
-    ]
 
 
 def assert_durations(expected_ms):
@@ -69,13 +63,18 @@ def test_every_prompt_has_a_file_of_its_catalog_duration():
     assert_durations({key: durations_ms[key.removeprefix("prompts/")] for key in load_prompts()})
 
 
+def test_prompt_catalog_has_the_source_text():
+    expected = {key.removeprefix("prompts/"): clip.text for key, clip in load_prompts().items()}
+    assert read_catalog("promptTexts") == expected
+
+
 def test_fact_catalog_has_the_source_text():
-    expected = [fact.text for fact in load_entries("facts", Fact)]
+    expected = [fact.text for _, fact in load_entries("facts", list[Fact])]
     assert [fact["text"] for fact in read_catalog("facts")] == expected
 
 
 def test_joke_catalog_has_the_source_text():
-    expected = [(joke.question, joke.answer) for joke in load_entries("jokes", Joke)]
+    expected = [(joke.question, joke.answer) for _, joke in load_entries("jokes", list[Joke])]
     assert [(joke["question"], joke["answer"]) for joke in read_catalog("jokes")] == expected
 
 

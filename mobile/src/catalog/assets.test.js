@@ -70,7 +70,6 @@ test('every clip that the catalog refers to is bundled', () => {
     ...listKeys('prompts/song-', SONGS),
     ...listKeys('prompts/sticker-', STICKERS),
     ...listKeys('prompts/story-', STORIES),
-    ...listKeys('prompts/treat-', TREATS),
   ];
   expect(keys.map((key) => getAudioSource(key).uri)).toEqual(keys);
 });

@@ -9,8 +9,7 @@ from brushwood_audio.pipeline.sources import (
     SourceModel,
     SpokenText,
     get_source_name,
-    list_sources,
-    load_source,
+    load_entries,
 )
 
 MAX_FACT_MS = 11_500
@@ -26,9 +25,7 @@ class Fact(SourceModel):
 
 
 def build_facts(request: BuildRequest) -> list[str]:
-    facts = [
-        (path, fact) for path in list_sources("facts") for fact in load_source(path, list[Fact])
-    ]
+    facts = load_entries("facts", list[Fact])
     clips = index_clips(
         Clip(fact.key, fact.text, MAX_FACT_MS, get_source_name(path)) for path, fact in facts
     )

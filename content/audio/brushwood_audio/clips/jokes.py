@@ -9,8 +9,7 @@ from brushwood_audio.pipeline.sources import (
     SourceModel,
     SpokenText,
     get_source_name,
-    list_sources,
-    load_source,
+    load_entries,
 )
 
 MAX_QUESTION_MS = 3_500
@@ -32,9 +31,7 @@ class Joke(SourceModel):
 
 
 def build_jokes(request: BuildRequest) -> list[str]:
-    jokes = [
-        (path, joke) for path in list_sources("jokes") for joke in load_source(path, list[Joke])
-    ]
+    jokes = load_entries("jokes", list[Joke])
     clips = index_clips(
         clip
         for path, joke in jokes

@@ -1,6 +1,6 @@
-"""Builds prompts/<id> and promptDurations.json from prompt files, titles and catalog names."""
+"""Builds prompts/<id> and the prompt catalogs from prompt files, titles and catalog names."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping, Sequence
 from pathlib import Path
 
 from pydantic import BaseModel
@@ -32,7 +32,6 @@ CATALOG_NAMES_BY_ID_PREFIX = {
     "category": "categories",
     "cosmetic": "cosmetics",
     "sticker": "stickers",
-    "treat": "treats",
 }
 
 
@@ -46,15 +45,14 @@ class TitledSource(BaseModel):
 
 
 def build_prompts(request: BuildRequest) -> list[str]:
-    durations_ms = build_clips(request, request.select_sources(load_prompts()))
+    clips = request.select_sources(load_prompts())
+    durations_ms = build_clips(request, clips)
     if not request.is_check:
         # Reloading keeps the prompts that a concurrent build added in the meantime.
         current_keys = list(load_prompts())
-        update_mapping_catalog(
-            "promptDurations",
-            {key.removeprefix(KEY_PREFIX): value for key, value in durations_ms.items()},
-            sorted(key.removeprefix(KEY_PREFIX) for key in current_keys),
-        )
+        _update_catalog("promptDurations", durations_ms, current_keys)
+        # A test compares the rendered texts with the sources to detect a stale clip.
+        _update_catalog("promptTexts", {key: clips[key].text for key in clips}, current_keys)
         remove_stale_assets("prompts", current_keys)
     return list(durations_ms)
 
@@ -71,6 +69,14 @@ def load_prompts() -> dict[str, Clip]:
     prompts = [clip for path in list_sources("prompts") for clip in _load_prompt_file(path)]
     # A prompt file may replace a name, for example to respell a homograph.
     return index_clips([*_load_catalog_names(), *_load_titles()]) | index_clips(prompts)
+
+
+def _update_catalog(name: str, values: Mapping[str, object], current_keys: Sequence[str]) -> None:
+    update_mapping_catalog(
+        name,
+        {key.removeprefix(KEY_PREFIX): value for key, value in values.items()},
+        sorted(key.removeprefix(KEY_PREFIX) for key in current_keys),
+    )
 
 
 def _load_prompt_file(path: Path) -> Iterator[Clip]:

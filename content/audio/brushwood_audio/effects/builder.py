@@ -6,7 +6,7 @@ from brushwood_audio.pipeline.request import BuildRequest
 
 # The library's other effects and themes occur only inside story files.
 APP_EFFECT_NAMES = [
-    *("tap", "select", "equip", "pop", "page-turn", "chime", "sparkle", "count", "unwrap"),
+    *("tap", "select", "equip", "pop", "page-turn", "chime", "count", "unwrap"),
     *("star-1", "star-2", "star-3", "badge", "level-up", "finish", "cheer"),
     *("reveal-common", "reveal-rare", "reveal-epic", "reveal-legendary"),
     *("munch", "bounce", "giggle", "yawn", "rimshot", "music-facts", "music-fun"),

@@ -27,11 +27,6 @@ chime:
   parts:
     - { instrument: celesta, velocity: 76, stepSec: 0.09, steps: G5 C6 - - }
     - { instrument: vibraphone, velocity: 56, stepSec: 0.09, steps: G5 E6 - - }
-sparkle:
-  durationSec: 0.9
-  lufs: -25
-  parts:
-    - { instrument: celesta, velocity: 58, stepSec: 0.05, steps: C6 G6 E6 A6 G6 C7 - - - }
 twinkle:
   durationSec: 1.1
   lufs: -25

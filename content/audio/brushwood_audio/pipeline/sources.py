@@ -54,3 +54,12 @@ def load_source(path: Path, source_type: type[Source]) -> Source:
             for detail in error.errors()
         ]
         raise BuildError("\n".join(messages)) from error
+
+
+def load_entries(directory_name: str, list_type: type[list[Source]]) -> list[tuple[Path, Source]]:
+    """Parse each file in `directory_name` as `list_type`; pair every entry with its file."""
+    return [
+        (path, entry)
+        for path in list_sources(directory_name)
+        for entry in load_source(path, list_type)
+    ]

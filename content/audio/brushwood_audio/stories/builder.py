@@ -12,7 +12,7 @@ from brushwood_audio.pipeline.catalogs import update_list_catalog, update_mappin
 from brushwood_audio.pipeline.request import BuildRequest
 from brushwood_audio.pipeline.sources import list_sources, load_source
 from brushwood_audio.stories.layout import plan_page, plan_variant
-from brushwood_audio.stories.limits import find_violations, format_spare_time
+from brushwood_audio.stories.limits import find_violations, format_remaining_time
 from brushwood_audio.stories.mixing import get_page_duration, mix_page, mix_variant
 from brushwood_audio.stories.source import PAGE_COUNT, VARIANT_DURATIONS, Story
 from brushwood_audio.stories.timeline import Act, Segment, create_lines, create_timeline
@@ -41,7 +41,7 @@ def build_stories(request: BuildRequest) -> list[str]:
         for duration_sec, acts in plan.variants.items():
             violations += find_violations(f"{directory_key}/{duration_sec}", acts)
             if request.is_check:
-                print(format_spare_time(f"{directory_key}/{duration_sec}", acts))
+                print(format_remaining_time(f"{directory_key}/{duration_sec}", acts))
     raise_violations(violations)
 
     if not request.is_check:

@@ -24,7 +24,7 @@ def find_violations(key: str, acts: Sequence[Act]) -> Iterator[str]:
             )
 
 
-def format_spare_time(key: str, acts: Sequence[Act]) -> str:
+def format_remaining_time(key: str, acts: Sequence[Act]) -> str:
     columns = "  ".join(f"{act.spare_seconds:+5.1f}" for act in acts)
     return f"{key:<32} spare seconds per act: {columns}"
 
