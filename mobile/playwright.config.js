@@ -19,8 +19,8 @@ const webServers = [
     gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
   },
   {
-    command: `expo export --platform web --output-dir dist dev && expo serve --port ${PREVIEW_PORT} dev`,
-    port: PREVIEW_PORT,
+    command: `expo export --platform web --output-dir dist dev && expo serve --port ${PREVIEW_PORT} dev/dist`,
+    url: `http://localhost:${PREVIEW_PORT}`,
     env: { API_PORT, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
     timeout: 600_000,
   },

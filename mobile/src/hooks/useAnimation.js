@@ -77,6 +77,8 @@ export function useLoopProgress(periodMs, isEnabled = true) {
   return value;
 }
 
+/** The phase at which a wave starts midway between its two values. */
+export const QUARTER_PERIOD = 0.25;
 const WAVE_INPUTS = Array.from({ length: 17 }, (_, index) => index / 16);
 
 /** Maps one period of `progress` to a cosine wave from `restValue` to `peakValue` and back. */

@@ -12,12 +12,3 @@ export function useLayoutSize() {
     contentWidth: Math.min(width, sizes.maxContentWidth),
   };
 }
-
-/** Returns the text variant of read-along captions for this screen size. */
-export function useCaptionVariant() {
-  const { isCompact, isTablet } = useLayoutSize();
-  if (isCompact) {
-    return 'captionCompact';
-  }
-  return isTablet ? 'captionLarge' : 'caption';
-}

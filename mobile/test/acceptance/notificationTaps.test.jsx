@@ -64,3 +64,12 @@ test('a tap replaces a sibling’s get-ready step', async () => {
   await performAction(() => notifier.emitTap('theo'));
   expectHome('Theo');
 });
+
+test('a tap does not interrupt a session whose checkpoint failed to save', async () => {
+  const { notifier, storage } = await renderSiblings();
+  await openHome('Maya');
+  storage.shouldFailWrite = () => true;
+  await startSession();
+  await performAction(() => notifier.emitTap('theo'));
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useBottomInset, useTabBarInset } from '../../hooks/useTabBarInset';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { colors, radii, spacing } from '../../theme';
 import { ContentColumn } from './ContentColumn';
 

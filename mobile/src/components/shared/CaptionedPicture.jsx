@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useCaptionVariant, useLayoutSize } from '../../hooks/useLayoutSize';
+import { useCaptionVariant } from '../../hooks/useCaptionVariant';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, spacing, textVariants } from '../../theme';
 
 /**

@@ -3,7 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset, useTabBarInset } from '../../hooks/useTabBarInset';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { colors, spacing } from '../../theme';
 import { ContentColumn } from './ContentColumn';
 

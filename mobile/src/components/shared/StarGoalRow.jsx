@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { countGoalStars, isGoalReached } from '../../domain/starGoal';
+import { formatGoalProgress, isGoalReached } from '../../domain/starGoal';
 import { MenuRow } from './MenuRow';
 
 function describeStarGoal(goal) {
   if (goal === null) {
     return 'Pick a treat to brush toward';
   }
-  const progress = isGoalReached(goal)
-    ? 'reached!'
-    : `${countGoalStars(goal)} of ${goal.targetStars} stars`;
+  const progress = isGoalReached(goal) ? 'reached!' : formatGoalProgress(goal);
   return `${goal.title}: ${progress}`;
 }
 

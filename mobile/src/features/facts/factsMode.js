@@ -1,4 +1,5 @@
 import { FACTS } from '../../catalog/facts';
+import { MODE_TITLES } from '../../catalog/modes';
 import { createPlaylist, ITEM_INTERVAL_MS } from '../../domain/playlist';
 import { scheduleVoiceClips } from '../../domain/voiceSchedule';
 import { FactPanel } from './components/FactPanel';
@@ -19,7 +20,7 @@ function createPlan({ session, record, getFraction }) {
     durationMs,
   }));
   return {
-    title: 'Fun Facts',
+    title: MODE_TITLES.facts,
     trackKey: 'effects/music-facts',
     isTrackLooping: true,
     voiceClips: scheduleVoiceClips(session.plannedSec * 1000, clips),

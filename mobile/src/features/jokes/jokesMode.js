@@ -1,4 +1,5 @@
 import { JOKES } from '../../catalog/jokes';
+import { MODE_TITLES } from '../../catalog/modes';
 import { ANSWER_DELAY_MS, createPlaylist, ITEM_INTERVAL_MS } from '../../domain/playlist';
 import { scheduleVoiceClips } from '../../domain/voiceSchedule';
 import { JokePanel } from './components/JokePanel';
@@ -14,7 +15,7 @@ function createJokeClips({ id, questionMs, answerMs }, index) {
 function createPlan({ session, record, getFraction }) {
   const jokes = createPlaylist(JOKES, record.heardIds.fun, session.plannedSec, getFraction);
   return {
-    title: 'Fun Mode',
+    title: MODE_TITLES.fun,
     trackKey: 'effects/music-fun',
     isTrackLooping: true,
     voiceClips: scheduleVoiceClips(session.plannedSec * 1000, jokes.flatMap(createJokeClips)),

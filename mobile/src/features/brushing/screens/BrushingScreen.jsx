@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -18,6 +18,7 @@ import { MirrorOffer } from '../components/MirrorOffer';
  * a SessionPlan, and `<Panel session plan child />` shows the mode's content above the mirror.
  */
 export function BrushingScreen({ mode, contentId, modeDefinition }) {
+  const navigation = useNavigation();
   const { clock, random } = useServices();
   const record = useSelector(selectActiveRecord);
   const { isMirrorEnabled, hasSeenMirrorOffer } = useSelector(selectSettings);
@@ -38,6 +39,8 @@ export function BrushingScreen({ mode, contentId, modeDefinition }) {
     });
     const plan = modeDefinition.createPlan({ session, record, getFraction: random.getFraction });
     setSessionProps({ child, session, plan });
+    // A tapped reminder reads this param, so that it does not close a running session.
+    navigation.setParams({ startedAt: session.startedAt });
   }
 
   if (permission === null) {

@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { ChildAvatar } from '../../../components/shared/Avatar';
 import { SleepMark } from '../../../components/shared/SleepMark';
-import { interpolateWave, useLoopProgress } from '../../../hooks/useAnimation';
+import { interpolateWave, QUARTER_PERIOD, useLoopProgress } from '../../../hooks/useAnimation';
 import { convertToAngle } from '../../../hooks/useKeyframes';
 import { BUDDY_STATES } from '../buddyStates';
 import { BALL_BOUNCE_MS, BouncingBall } from './BouncingBall';
@@ -20,7 +20,6 @@ const MOTIONS = {
   tickle: { periodMs: 260, swayDegrees: 3, hopFraction: 0.01 },
 };
 const NO_MOTION = { periodMs: 0, swayDegrees: 0, hopFraction: 0 };
-const QUARTER_PERIOD = 0.25;
 
 export function BuddyFigure({ child, size, stateId, reactionCount }) {
   const isFocused = useIsFocused();

@@ -1,12 +1,12 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from '../../../components/shared/ContentColumn';
+import { KeepAwake } from '../../../components/shared/KeepAwake';
 import { IconButton } from '../../../components/shared/IconButton';
 import { StepDots } from '../../../components/shared/StepDots';
-import { useBottomInset } from '../../../hooks/useTabBarInset';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { sizes, spacing } from '../../../theme';
 import { useCuePlayback } from '../hooks/useCuePlayback';
@@ -56,12 +56,12 @@ export function StepSequence({ steps, outcome, record, onFinish }) {
     }
   }
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useCuePlayback(step.cues);
   useTimeout(advanceStep, timeoutMs, `${stepIndex}:${interactionCount}`);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={advanceStep} style={styles.fill}>
+      <KeepAwake />
       <Backdrop rarity={step.sticker?.rarity} />
       <ContentColumn style={[styles.fill, insetStyle]}>
         <View style={styles.fill}>

@@ -8,7 +8,7 @@ import { PopIn } from '../../../components/shared/PopIn';
 import { Slideshow } from '../../../components/shared/Slideshow';
 import { Tag } from '../../../components/shared/Tag';
 import { getPlaylistIndex } from '../../../domain/playlist';
-import { useCaptionVariant } from '../../../hooks/useLayoutSize';
+import { useCaptionVariant } from '../../../hooks/useCaptionVariant';
 import { useTimerValue } from '../../../hooks/useTimerValue';
 import { spacing } from '../../../theme';
 

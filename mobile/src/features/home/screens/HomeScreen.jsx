@@ -19,7 +19,8 @@ import { SlotTicks } from '../../../components/shared/SlotTicks';
 
 function getGreeting(name, { isAsleep, isSlotDone }) {
   if (isAsleep) {
-    return { promptId: 'home-goodnight', text: `Good night, ${name}` };
+    // SleepingCompanion says it, after its yawn.
+    return { promptId: null, text: `Good night, ${name}` };
   }
   if (isSlotDone) {
     return { promptId: 'home-done', text: 'Your teeth are sparkling!' };

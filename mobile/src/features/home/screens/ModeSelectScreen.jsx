@@ -1,33 +1,32 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { MODE_TITLES } from '../../../catalog/modes';
+import { getBackground } from '../../../catalog/unlockables';
 import { Button } from '../../../components/shared/Button';
+import { CompanionHeader } from '../../../components/shared/CompanionHeader';
 import { CoverCard } from '../../../components/shared/CoverCard';
 import { Grid } from '../../../components/shared/Grid';
+import { SceneScreen } from '../../../components/shared/SceneScreen';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../hooks/useSpokenPrompt';
 import { useStartBrushing } from '../../../hooks/useStartBrushing';
 import { useServices } from '../../../services/ServicesContext';
 import { selectActiveRecord } from '../../../store/slices/familySlice';
-import { SceneScreen } from '../../../components/shared/SceneScreen';
-import { CompanionHeader } from '../../../components/shared/CompanionHeader';
-import { getBackground } from '../../../catalog/unlockables';
 
 const MODE_CARDS = {
   story: {
-    title: 'Story Time',
     subtitle: 'A picture book',
     listRoute: 'StoryList',
     actionLabel: 'Pick a story',
   },
   sing: {
-    title: 'Sing Along',
     subtitle: 'Brush to the beat',
     listRoute: 'SongList',
     actionLabel: 'Pick a song',
   },
-  facts: { title: 'Fun Facts', subtitle: 'Your favorite topics', actionLabel: 'Start' },
-  fun: { title: 'Fun Mode', subtitle: 'Jokes and riddles', actionLabel: 'Start' },
+  facts: { subtitle: 'Your favorite topics', actionLabel: 'Start' },
+  fun: { subtitle: 'Jokes and riddles', actionLabel: 'Start' },
 };
 
 export function ModeSelectScreen({ navigation }) {
@@ -63,12 +62,12 @@ export function ModeSelectScreen({ navigation }) {
       }
     >
       <Grid columnCount={2} role="radiogroup" aria-label="Modes">
-        {Object.entries(MODE_CARDS).map(([mode, { title, subtitle }]) => (
+        {Object.entries(MODE_CARDS).map(([mode, { subtitle }]) => (
           <CoverCard
             key={mode}
             imageKey={`modes/${mode}`}
             aspectRatio={isCompact ? 3 / 2 : 4 / 3}
-            title={title}
+            title={MODE_TITLES[mode]}
             subtitle={subtitle}
             isSelected={mode === selectedMode}
             onSelect={() => selectMode(mode)}

@@ -6,7 +6,7 @@ import { CaptionedPicture } from '../../../components/shared/CaptionedPicture';
 import { CoverIllustration } from '../../../components/shared/Illustration';
 import { PopIn } from '../../../components/shared/PopIn';
 import { ANSWER_DELAY_MS, getItemElapsedMs, getPlaylistIndex } from '../../../domain/playlist';
-import { useCaptionVariant } from '../../../hooks/useLayoutSize';
+import { useCaptionVariant } from '../../../hooks/useCaptionVariant';
 import { useTimerValue } from '../../../hooks/useTimerValue';
 import { colors, radii, spacing } from '../../../theme';
 import { ReactingCompanion } from './ReactingCompanion';

@@ -12,32 +12,32 @@ const TITLE_ROW_FIXED_WIDTH = sizes.childTarget + 2 * (spacing.md + spacing.ms);
 const MIN_NAME_WIDTH = 68;
 const OWN_ROW_TAB_COUNT = 3;
 
-/** `spareWidth` is what remains of the title row after the title and every portrait. */
-function getNameDisplay(spareWidth) {
-  if (spareWidth < 0) {
+/** `remainingWidth` is what remains of the title row after the title and every portrait. */
+function getNameDisplay(remainingWidth) {
+  if (remainingWidth < 0) {
     return 'all';
   }
-  return spareWidth >= MIN_NAME_WIDTH ? 'selected' : 'none';
+  return remainingWidth >= MIN_NAME_WIDTH ? 'selected' : 'none';
 }
 
 /** The switcher sits beside the title when it fits there, and on its own row otherwise. */
 export function DashboardHeader({ records, selectedChild, today, onSelectChild, onBack }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.child);
   const { contentWidth, scale } = useLayoutSize();
-  const spareWidth =
+  const remainingWidth =
     contentWidth / scale -
     TITLE_ROW_FIXED_WIDTH -
     TITLE_WIDTH * fontScale -
     records.length * CHILD_TAB_WIDTH;
   const ownRowNameWidth = (contentWidth - 2 * spacing.md) / OWN_ROW_TAB_COUNT - CHILD_TAB_WIDTH;
-  const isInline = spareWidth >= 0;
-  const nameDisplay = getNameDisplay(spareWidth);
+  const isInline = remainingWidth >= 0;
+  const nameDisplay = getNameDisplay(remainingWidth);
   const switcher = selectedChild && (
     <ChildSwitcher
       records={records}
       selectedChildId={selectedChild.id}
       nameDisplay={nameDisplay}
-      maxNameWidth={isInline ? spareWidth : ownRowNameWidth * fontScale}
+      maxNameWidth={isInline ? remainingWidth : ownRowNameWidth * fontScale}
       onSelect={onSelectChild}
     />
   );

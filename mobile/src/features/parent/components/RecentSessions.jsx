@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MODE_TITLES } from '../../../catalog/modes';
 import { getSongSlideKey, SONGS } from '../../../catalog/songs';
 import { getStoryCoverKey, STORIES } from '../../../catalog/stories';
 import { AppText } from '../../../components/shared/AppText';
 import { InlineIllustration } from '../../../components/shared/Illustration';
 import { MenuGroup } from '../../../components/shared/MenuGroup';
 import { MenuRow } from '../../../components/shared/MenuRow';
-import { formatClockTime, getClockTime } from '../../../domain/clockTime';
 import { formatDuration } from '../../../domain/duration';
-import { useIs24HourClock } from '../../../hooks/useIs24HourClock';
 import { colors, maxFontScales, radii } from '../../../theme';
 import { formatDay } from '../sessionDisplay';
 
 const ROW_COUNT = 5;
-const MODE_TITLES = {
-  story: 'Story Time',
-  sing: 'Sing Along',
-  facts: 'Fun Facts',
-  fun: 'Fun Mode',
-};
 const CATALOGS_BY_MODE = { story: STORIES, sing: SONGS };
 
 function describeContent({ mode, contentId }) {
@@ -30,10 +23,11 @@ function describeContent({ mode, contentId }) {
   return { title: content.title, imageKey };
 }
 
-function SessionRow({ session, today, is24Hour }) {
-  const { localDate, startedAt, actualSec, completed } = session;
+function SessionRow({ session, today }) {
+  const { localDate, slot, actualSec, completed } = session;
   const { title, imageKey } = describeContent(session);
-  const detail = `${formatDay(localDate, today)}, ${formatClockTime(getClockTime(startedAt), is24Hour)}`;
+  // A clock time would be formatted in the current time zone, which is wrong after travel.
+  const detail = `${formatDay(localDate, today)}, ${slot}`;
   const status = completed ? 'Finished' : 'Unfinished';
   const resultProps = { align: 'right', maxFontSizeMultiplier: maxFontScales.child };
   return (
@@ -69,12 +63,11 @@ function SessionRow({ session, today, is24Hour }) {
 }
 
 export function RecentSessions({ sessions, today }) {
-  const is24Hour = useIs24HourClock();
   const newestSessions = sessions.slice(-ROW_COUNT).reverse();
   return (
     <MenuGroup title="Recent brushes">
       {newestSessions.map((session) => (
-        <SessionRow key={session.id} session={session} today={today} is24Hour={is24Hour} />
+        <SessionRow key={session.id} session={session} today={today} />
       ))}
     </MenuGroup>
   );

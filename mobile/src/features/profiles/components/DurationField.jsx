@@ -5,19 +5,22 @@ import { DURATIONS_SEC, formatDuration, getAutoSec } from '../../../domain/durat
 import { MAX_LEVEL } from '../../../domain/levels';
 
 function describeAutoDuration(level, birthYear, nowMs) {
+  if (birthYear === null) {
+    return 'Auto builds up to that, level by level.';
+  }
   const currentSec = getAutoSec({ level, birthYear }, nowMs);
   const longestSec = getAutoSec({ level: MAX_LEVEL, birthYear }, nowMs);
   const growth =
     currentSec < longestSec ? ` and grows with each level to ${formatDuration(longestSec)}` : '';
   const ageLimit = longestSec < DURATIONS_SEC.at(-1) ? ', the limit before age 4' : '';
-  return `Dentists advise two minutes. Auto is ${formatDuration(currentSec)} now${growth}${ageLimit}.`;
+  return `Auto is ${formatDuration(currentSec)} now${growth}${ageLimit}.`;
 }
 
 export function DurationField({ level, birthYear, nowMs, value, onChange, ...fieldProps }) {
   return (
     <FormField
       label="Brushing time"
-      hint={describeAutoDuration(level, birthYear, nowMs)}
+      hint={`Dentists advise two minutes. ${describeAutoDuration(level, birthYear, nowMs)}`}
       {...fieldProps}
     >
       <ChoiceGrid minTileWidth={100} role="radiogroup" aria-label="Brushing time">

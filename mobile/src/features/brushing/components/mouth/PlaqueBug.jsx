@@ -7,7 +7,7 @@ import { getSquareStyle } from './mouthGeometry';
 import { SparkleBurst } from './SparkleBurst';
 
 const BUG_SIZE = 42;
-const WAITING_SCALE = 0.66;
+const INACTIVE_SCALE = 0.66;
 const WIGGLE_PERIOD_MS = 760;
 // Each bug's period differs a little, so that they do not move in unison.
 const PERIOD_STEP_MS = 37;
@@ -50,7 +50,7 @@ function BugShape({ color, isWorried }) {
 
 /** A bug grows and wiggles while its quadrant `isActive`, then vanishes in sparkles. */
 export function PlaqueBug({ bugIndex, point, scale, isActive, isCleared }) {
-  const visibleScale = isActive ? 1 : WAITING_SCALE;
+  const visibleScale = isActive ? 1 : INACTIVE_SCALE;
   const bugScale = useSpringValue(isCleared ? 0 : visibleScale);
   const wiggleProgress = useLoopProgress(
     WIGGLE_PERIOD_MS + bugIndex * PERIOD_STEP_MS,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { StarCounter } from '../../../../components/shared/CounterPill';
 import { spacing } from '../../../../theme';
 import { useElapsedCount } from '../../hooks/useElapsedCount';
-import { getPraise } from '../CelebrationTitle';
+import { getPraise } from '../../getPraise';
 import { CheeringCompanion } from '../CheeringCompanion';
 import { EarnedStar } from '../EarnedStar';
 import { PulseView } from '../effects/PulseView';

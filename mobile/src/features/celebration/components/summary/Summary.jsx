@@ -5,7 +5,7 @@ import { ContentColumn } from '../../../../components/shared/ContentColumn';
 import { StickerHint } from '../../../../components/shared/StickerHint';
 import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { useSpokenPrompt } from '../../../../hooks/useSpokenPrompt';
-import { useBottomInset } from '../../../../hooks/useTabBarInset';
+import { useBottomInset } from '../../../../hooks/useBottomInset';
 import { colors, radii, spacing } from '../../../../theme';
 import { EASE_OUT, useKeyframes } from '../../../../hooks/useKeyframes';
 import { Backdrop } from '../effects/Backdrop';

@@ -1,0 +1,6 @@
+export const MODE_TITLES = {
+  story: 'Story Time',
+  sing: 'Sing Along',
+  facts: 'Fun Facts',
+  fun: 'Fun Mode',
+};
