@@ -1,6 +1,14 @@
-import { openApp, openHome, openMode, pressButton, startSession } from '../support/app';
+import { openApp, openHome, openMode, passGate, pressButton, startSession } from '../support/app';
 import { buildSampleFamily } from '../support/sampleFamily';
 import { skipBrushingTime, test } from '../support/screenshots';
+
+/** Chromium's test camera is always permitted, so an unanswered prompt is injected. */
+function leaveCameraUndecided(page) {
+  return page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'prompt' });
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  });
+}
 
 test('story session', async ({ page, capture }) => {
   await openApp(page, buildSampleFamily());
@@ -39,10 +47,7 @@ test('a scrolled story list and an older child', async ({ page, capture }) => {
 });
 
 test('toddler without the mirror', async ({ page, capture }) => {
-  // Chromium's test camera is always permitted, so the undecided state is injected.
-  await page.addInitScript(() => {
-    navigator.permissions.query = async () => ({ state: 'prompt' });
-  });
+  await leaveCameraUndecided(page);
   await openApp(page, { ...buildSampleFamily(), settings: {} });
   await openHome(page, 'Theo');
   await capture('home-new-child');
@@ -99,4 +104,28 @@ test('bedtime book', async ({ page, capture }) => {
     await pressButton(page, 'Next page');
   }
   await capture('book-ending');
+});
+
+test('camera prompt', async ({ page, capture }) => {
+  await leaveCameraUndecided(page);
+  await openApp(page);
+  await openHome(page);
+  await openMode(page, 'Fun Mode');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Ask a grown-up');
+  await passGate(page);
+  await capture('mirror-permission');
+});
+
+test('story ending', async ({ page, capture }) => {
+  await openApp(page, { settings: { isMirrorEnabled: false } });
+  await openHome(page);
+  await startSession(page);
+  await skipBrushingTime(page, 42_000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  while (!(await page.getByText('The End', { exact: true }).isVisible())) {
+    await page.clock.runFor(200);
+  }
+  await page.clock.runFor(500);
+  await capture('brushing-story-end');
 });

@@ -80,3 +80,17 @@ test('unavailable storage', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await capture('launch-failed');
 });
+
+test('error boundary', async ({ page, capture }) => {
+  await openApp(page);
+  await pressButton(page, 'Add a child');
+  // The editor creates the new child's id while it renders.
+  await page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await passGate(page);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await capture('error-boundary');
+});
